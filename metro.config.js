@@ -1,0 +1,17 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+function createDirectoryPattern(directoryName) {
+  const directoryPath = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${directoryPath.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+}
+
+// An import of a fake, a test login or server code fails the production bundle.
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  ...['dev', 'server'].map(createDirectoryPattern),
+];
+
+module.exports = config;

@@ -7,6 +7,7 @@ import notifications from './en/notifications.json';
 import permissions from './en/permissions.json';
 import session from './en/session.json';
 import settings from './en/settings.json';
+import shell from './en/shell.json';
 
 export const en = {
   automation,
@@ -18,4 +19,5 @@ export const en = {
   permissions,
   session,
   settings,
+  shell,
 };

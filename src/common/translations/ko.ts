@@ -7,6 +7,7 @@ import notifications from './ko/notifications.json';
 import permissions from './ko/permissions.json';
 import session from './ko/session.json';
 import settings from './ko/settings.json';
+import shell from './ko/shell.json';
 
 export const ko = {
   automation,
@@ -18,4 +19,5 @@ export const ko = {
   permissions,
   session,
   settings,
+  shell,
 };

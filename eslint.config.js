@@ -19,7 +19,10 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.strict],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
       // Immer reducers remove a record from a normalized table with `delete`.
       '@typescript-eslint/no-dynamic-delete': 'off',
       // TypeScript checks these, and the rules parse every imported package to repeat it.

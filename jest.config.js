@@ -16,6 +16,7 @@ function createProject(platform, testDirectory) {
   const { watchPlugins, ...projectPreset } = preset;
   return {
     ...projectPreset,
+    displayName: platform,
     roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
     testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

@@ -1,0 +1,5 @@
+import type { DeviceServices } from '~common/services/deviceServices';
+
+export function createFakeDeviceServices() {
+  return {} satisfies DeviceServices;
+}

@@ -1,0 +1,44 @@
+import type { components } from './generated';
+
+export type Schemas = components['schemas'];
+
+export type AcUnit = Schemas['AcUnit'];
+export type Attachment = Schemas['Attachment'];
+export type AutoModeReason = Schemas['AutoModeReason'];
+export type Band = Schemas['Band'];
+export type CommandLog = Schemas['CommandLog'];
+export type CommandRequest = Schemas['CommandRequest'];
+export type CommandResult = Schemas['CommandResult'];
+export type Device = Schemas['Device'];
+export type DeviceStatus = Schemas['DeviceStatus'];
+export type FanSpeed = Schemas['FanSpeed'];
+export type Feedback = Schemas['Feedback'];
+export type FeedbackDraft = Schemas['FeedbackDraft'];
+export type FeedbackKind = Schemas['FeedbackKind'];
+export type FeedbackPage = Schemas['FeedbackPage'];
+export type FeedbackSendResult = Schemas['FeedbackSendResult'];
+export type HistoryReading = Schemas['HistoryReading'];
+export type Message = Schemas['Message'];
+export type MetricBands = Schemas['MetricBands'];
+export type Mode = Schemas['Mode'];
+export type Notification = Schemas['Notification'];
+export type NotificationKind = Schemas['NotificationKind'];
+export type NotificationTarget = Schemas['NotificationTarget'];
+export type NotificationToggles = Schemas['NotificationToggles'];
+export type OutdoorWeather = Schemas['OutdoorWeather'];
+export type Preset = Schemas['Preset'];
+export type Problem = Schemas['Problem'];
+export type Reading = Schemas['Reading'];
+export type ReadingEvent = Schemas['ReadingEvent'];
+export type Role = Schemas['Role'];
+export type ServerEvents = Schemas['ServerEvents'];
+export type Site = Schemas['Site'];
+export type Space = Schemas['Space'];
+export type Suggestion = Schemas['Suggestion'];
+export type UnavailableReason = Schemas['UnavailableReason'];
+export type UnitResult = Schemas['UnitResult'];
+export type UnitSettings = Schemas['UnitSettings'];
+export type User = Schemas['User'];
+export type WeatherCondition = Schemas['WeatherCondition'];
+
+export type Metric = Exclude<keyof Reading, 'sensorId' | 'at'>;

@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { FeedbackKind, Metric } from '~common/api/types';
+
+export type DeviceFilter = 'fault' | 'offline';
+
+export type RankedMetric = Extract<Metric, 'tempC' | 'humidityPct' | 'co2Ppm' | 'pm25'>;
+
+export type TabParams = {
+  Dashboard: undefined;
+  Spaces: { floor?: string } | undefined;
+  FeedbackList: undefined;
+  Control: { filter?: 'running' } | undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  SpaceDetail: { spaceId: string; metric?: Metric };
+  SpaceRanking: { metric: RankedMetric };
+  DeviceList: { filter: DeviceFilter };
+  UnitDetail: { unitId: string };
+  PresetTargets: { presetId: string };
+  ComposeFeedback: { spaceId?: string; kind?: FeedbackKind } | undefined;
+  FeedbackThread: { feedbackId: string };
+  PhotoViewer: { feedbackId: string };
+};
+
+export type Destination = {
+  [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
+}[keyof StackParams];

@@ -1,0 +1,5 @@
+import { all } from 'typed-redux-saga';
+
+export function* automationSaga() {
+  yield* all([]);
+}

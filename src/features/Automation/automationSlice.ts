@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const automationSlice = createSlice({ name: 'automation', initialState: {}, reducers: {} });
+
+export const automationReducer = automationSlice.reducer;

@@ -1,0 +1,53 @@
+import { call, fork, put, takeEvery } from 'typed-redux-saga';
+
+import { getServices } from '~common/sagas/getServices';
+import { eraseCache, restoreCache } from '~features/Cache/cacheSaga';
+
+import {
+  type Credentials,
+  signedIn,
+  signedOut,
+  signOutRequested,
+  storedSessionMissing,
+} from './sessionSlice';
+
+const STORAGE_KEY = 'session';
+
+export function* startSession(credentials: Credentials) {
+  const { api, storage } = yield* getServices();
+  api.setToken(credentials.token);
+  yield* call(storage.write, STORAGE_KEY, credentials);
+  yield* put(signedIn(credentials));
+}
+
+function* restoreSession() {
+  const { storage } = yield* getServices();
+  const credentials = yield* call(storage.read<Credentials>, STORAGE_KEY);
+  if (!credentials) {
+    yield* put(storedSessionMissing());
+    return;
+  }
+  // The cache comes first, so that the first screen after the splash screen has content.
+  yield* call(restoreCache, credentials.email);
+  yield* call(startSession, credentials);
+}
+
+function* signOut() {
+  const { api } = yield* getServices();
+  // The phone signs out at once, also when the server cannot be reached.
+  yield* fork(() => api.request('POST /auth/sign-out'));
+  yield* put(signedOut('requested'));
+}
+
+function* eraseSession() {
+  const { api, storage } = yield* getServices();
+  api.setToken(null);
+  yield* call(storage.remove, STORAGE_KEY);
+  yield* call(eraseCache);
+}
+
+export function* sessionSaga() {
+  yield* takeEvery(signOutRequested, signOut);
+  yield* takeEvery(signedOut, eraseSession);
+  yield* call(restoreSession);
+}

@@ -1,0 +1,4 @@
+/** The notification and permission groups of Settings. */
+export function DeviceSettings() {
+  return null;
+}

@@ -1,0 +1,28 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Component, type PropsWithChildren } from 'react';
+
+import { CrashScreen } from '~ui/screens/session/CrashScreen';
+
+import { AppearanceProvider } from './AppearanceProvider';
+
+export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch() {
+    // After an error during launch, the splash screen would cover the restart button.
+    hideSplashScreen();
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <AppearanceProvider>
+        <CrashScreen onRestart={() => this.setState({ hasError: false })} />
+      </AppearanceProvider>
+    );
+  }
+}

@@ -1,0 +1,25 @@
+import { selectSite } from '~features/Site/siteSelectors';
+import { useAppSelector } from '~ui/hooks/useAppSelector';
+import { FirstLoadScreen } from '~ui/screens/session/FirstLoadScreen';
+import { NoDevicesScreen } from '~ui/screens/session/NoDevicesScreen';
+
+import { NavigationRoot } from './NavigationRoot';
+import { OfflineFrame } from './OfflineFrame';
+import { StackNavigator } from './StackNavigator';
+
+export function SignedInFlow() {
+  const hubCount = useAppSelector(state => selectSite(state)?.hubIds.length);
+
+  if (hubCount === undefined) return <FirstLoadScreen />;
+  return (
+    <OfflineFrame>
+      {hubCount === 0 ? (
+        <NoDevicesScreen />
+      ) : (
+        <NavigationRoot>
+          <StackNavigator />
+        </NavigationRoot>
+      )}
+    </OfflineFrame>
+  );
+}

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles Android's back button on a screen that is outside the navigator. */
+export function useBackButton(onBack: () => void) {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}

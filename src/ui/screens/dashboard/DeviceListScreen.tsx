@@ -1,0 +1,3 @@
+export function DeviceListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpaceRankingScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpaceDetailScreen() {
+  return null;
+}

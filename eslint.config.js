@@ -70,9 +70,9 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    // Playwright's fixtures call a parameter named `use`, which is not React's hook.
+    // Playwright's fixtures call a parameter named `use`, and declare no dependencies with `{}`.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   prettierConfig,
 ]);

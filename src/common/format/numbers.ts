@@ -28,3 +28,8 @@ export function formatSetpoint(setpointC: number): string {
 export function formatPercent(value: number | null): string {
   return value === null ? MISSING_VALUE : `${formatNumber(value)}%`;
 }
+
+/** Formats a temperature where there is no room for the unit, such as `26.0°`. */
+export function formatDegrees(tempC: number | null): string {
+  return tempC === null ? MISSING_VALUE : `${formatNumber(tempC, 1)}°`;
+}

@@ -8,7 +8,7 @@ export type RankedMetric = Extract<Metric, 'tempC' | 'humidityPct' | 'co2Ppm' | 
 
 export type TabParams = {
   Dashboard: undefined;
-  Spaces: { floor?: string } | undefined;
+  Spaces: { floor?: string; needsAttention?: boolean } | undefined;
   FeedbackList: undefined;
   Control: { filter?: 'running' } | undefined;
   Settings: undefined;

@@ -1,0 +1,37 @@
+import { selectSpaceCount } from '~features/Monitoring/spaceSelectors';
+import { NoSpacesState } from '~ui/components/site/NoSpacesState';
+import { useAppSelector } from '~ui/hooks/useAppSelector';
+import { useEffectiveWidth } from '~ui/hooks/useIsCompactLayout';
+import { Grid } from '~ui/layouts/Grid';
+
+import { ClimateCard } from './ClimateCard';
+import { FaultsCard } from './FaultsCard';
+import { FloorSummaries } from './FloorSummaries';
+import { HighestReadingCard } from './HighestReadingCard';
+import { OpenFeedbackCard } from './OpenFeedbackCard';
+import { RunningUnitsCard } from './RunningUnitsCard';
+
+const MAX_TILE_COUNT = 20;
+const MIN_TWO_COLUMN_WIDTH = 280;
+
+export function DashboardCards() {
+  const spaceCount = useAppSelector(selectSpaceCount);
+  const columnCount = useEffectiveWidth() < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
+  const showsTiles = spaceCount <= MAX_TILE_COUNT;
+
+  if (spaceCount === 0) return <NoSpacesState />;
+  return (
+    <>
+      <ClimateCard showsTiles={showsTiles} />
+      <Grid columnCount={columnCount}>
+        <HighestReadingCard metric="co2Ppm" />
+        <HighestReadingCard metric="pm25" />
+        <RunningUnitsCard />
+        <FaultsCard />
+      </Grid>
+      <OpenFeedbackCard />
+      {/* Last, so that a tall building does not push the faults off the first screen. */}
+      {!showsTiles && <FloorSummaries />}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Metric } from '~common/api/types';
+import { getMetricBand, getMetricValue, METRICS } from '~features/Monitoring/airQuality';
+import { useIsCompactLayout } from '~ui/hooks/useIsCompactLayout';
+import { useSpace } from '~ui/hooks/useSpace';
+import { Grid } from '~ui/layouts/Grid';
+
+import { MetricTile } from './MetricTile';
+
+interface MetricTilesProps {
+  spaceId: string;
+  selectedMetric: Metric;
+  onSelect: (metric: Metric) => void;
+}
+
+export function MetricTiles({ spaceId, selectedMetric, onSelect }: MetricTilesProps) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const { space, isLive } = useSpace(spaceId);
+  if (!space) return null;
+
+  return (
+    <Grid
+      role="radiogroup"
+      aria-label={t('monitoring.detail.readings')}
+      columnCount={isCompact ? 2 : 3}
+    >
+      {METRICS.map(metric => (
+        <MetricTile
+          key={metric}
+          metric={metric}
+          value={getMetricValue(space, metric)}
+          band={getMetricBand(space, metric)}
+          isLive={isLive}
+          selected={metric === selectedMetric}
+          onPress={() => onSelect(metric)}
+        />
+      ))}
+    </Grid>
+  );
+}

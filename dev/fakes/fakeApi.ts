@@ -1,6 +1,6 @@
 import type { ApiClient } from '~common/api/apiClient';
 import type { ApiError, ApiResult } from '~common/api/apiResult';
-import type { Endpoint, RequestOptions, ResponseBody } from '~common/api/endpoints';
+import type { Endpoint, RequestOptions, ResponseBody, CommonOptions } from '~common/api/endpoints';
 
 type Handler<E extends Endpoint> = (
   options: RequestOptions<E>
@@ -19,7 +19,8 @@ export function createFakeApi() {
 
   const api: ApiClient = {
     async request(endpoint, ...[options]) {
-      requests.push({ endpoint, options: options ?? {}, token });
+      const commonOptions: CommonOptions = options ?? {};
+      requests.push({ endpoint, options: commonOptions, token: commonOptions.token ?? token });
       const handler = handlers.get(endpoint) as Handler<typeof endpoint> | undefined;
       const handlerOptions = (options ?? {}) as RequestOptions<typeof endpoint>;
       return handler ? handler(handlerOptions) : createFailure('not_found', { status: 404 });

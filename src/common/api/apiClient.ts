@@ -1,7 +1,7 @@
 import axios, { type AxiosResponse, isAxiosError } from 'axios';
 
 import { type ApiError, type ApiResult, OFFLINE_RESULT } from './apiResult';
-import type { Endpoint, RequestArguments, ResponseBody, TransferOptions } from './endpoints';
+import type { Endpoint, RequestArguments, ResponseBody, CommonOptions } from './endpoints';
 import type { Problem } from './types';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -25,7 +25,7 @@ export interface ApiClient {
   getFileSource(path: string): FileSource;
 }
 
-interface UntypedRequestOptions extends TransferOptions {
+interface UntypedRequestOptions extends CommonOptions {
   path?: Record<string, string>;
   query?: object;
   body?: unknown;
@@ -33,11 +33,11 @@ interface UntypedRequestOptions extends TransferOptions {
 
 export function createApiClient(baseUrl: string, defaultTimeoutMs = DEFAULT_TIMEOUT_MS): ApiClient {
   const http = axios.create({ baseURL: baseUrl, paramsSerializer: { indexes: null } });
-  let headers: Record<string, string> = {};
+  let sessionToken: string | null = null;
 
   return {
     async request(endpoint, ...[options]) {
-      const { path, query, body, timeoutMs, onUploadProgress }: UntypedRequestOptions =
+      const { path, query, body, timeoutMs, token, onUploadProgress }: UntypedRequestOptions =
         options ?? {};
       const [method, pathTemplate = ''] = endpoint.split(' ');
       try {
@@ -48,7 +48,7 @@ export function createApiClient(baseUrl: string, defaultTimeoutMs = DEFAULT_TIME
           ),
           params: query,
           data: body,
-          headers,
+          headers: createHeaders(token ?? sessionToken),
           timeout: timeoutMs ?? defaultTimeoutMs,
           onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
         });
@@ -59,10 +59,17 @@ export function createApiClient(baseUrl: string, defaultTimeoutMs = DEFAULT_TIME
       }
     },
     setToken(token) {
-      headers = token ? { Authorization: `Bearer ${token}` } : {};
+      sessionToken = token;
     },
-    getFileSource: path => ({ uri: http.getUri({ url: path }), headers }),
+    getFileSource: path => ({
+      uri: http.getUri({ url: path }),
+      headers: createHeaders(sessionToken),
+    }),
   };
+}
+
+function createHeaders(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
 function toApiError({ status, data, headers }: AxiosResponse<Problem | undefined>): ApiError {

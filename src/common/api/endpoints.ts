@@ -25,8 +25,10 @@ type BodyOption<O> = O extends { requestBody?: undefined }
     ? { body: RequestBody<NonNullable<Body>> }
     : never;
 
-export interface TransferOptions {
+export interface CommonOptions {
   timeoutMs?: number;
+  /** Authenticates this request in place of the client's token. */
+  token?: string;
   /** Receives the uploaded fraction, from 0 to 1. */
   onUploadProgress?: (fraction: number) => void;
 }
@@ -36,7 +38,7 @@ export type RequestOptions<E extends Endpoint> = Pick<
   'path' | 'query'
 > &
   BodyOption<Operation<E>> &
-  TransferOptions;
+  CommonOptions;
 
 /** The options argument is required only when the endpoint has a required parameter or a body. */
 export type RequestArguments<E extends Endpoint> =

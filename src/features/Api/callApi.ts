@@ -3,11 +3,7 @@ import { call, put, select } from 'typed-redux-saga';
 import { type ApiResult, isSessionError } from '~common/api/apiResult';
 import type { Endpoint, RequestArguments } from '~common/api/endpoints';
 import { getServices } from '~common/sagas/getServices';
-import {
-  requestFailed,
-  selectHasRequestFailed,
-  serverResponded,
-} from '~features/Connectivity/connectivitySlice';
+import { requestFailed } from '~features/Connectivity/connectivitySlice';
 import { selectToken, signedOut } from '~features/Session/sessionSlice';
 
 /**
@@ -32,8 +28,6 @@ export function* trackRequest<Data>(sendRequest: () => Promise<ApiResult<Data>>)
   } else if (!result.ok && isSessionError(result.error)) {
     const isUnavailable = result.error.code === 'account_unavailable';
     yield* put(signedOut(isUnavailable ? 'accountUnavailable' : 'expired'));
-  } else if (yield* select(selectHasRequestFailed)) {
-    yield* put(serverResponded());
   }
   return result;
 }

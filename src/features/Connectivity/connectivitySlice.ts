@@ -7,7 +7,7 @@ export interface ConnectivityState {
   isReachable: boolean | null;
   isForeground: boolean;
   socketStatus: 'connecting' | 'connected' | 'disconnected';
-  /** True from a request that got no response until the next response. */
+  /** True from a request that got no response until the whole site loads again. */
   hasRequestFailed: boolean;
 }
 

@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { call, put, select, takeEvery, takeLatest } from 'typed-redux-saga';
+import { call, put, select, take, takeEvery, takeLatest } from 'typed-redux-saga';
 
 import { getServices } from '~common/sagas/getServices';
 import { i18n } from '~common/translations/i18n';
@@ -13,7 +13,7 @@ import { languageSelected } from './languageActions';
 
 const STORAGE_KEY = 'language';
 
-const languageApplied = createAction('language/applied');
+const syncRequested = createAction('language/syncRequested');
 
 /** Applies the language chosen in Settings, or else the phone's first supported language. */
 export function* restoreLanguage() {
@@ -27,22 +27,27 @@ function* applyLanguage({ payload: language }: ReturnType<typeof languageSelecte
   const { storage } = yield* getServices();
   yield* call(() => i18n.changeLanguage(language));
   yield* call(storage.write, STORAGE_KEY, language);
-  yield* put(languageApplied());
+  yield* put(syncRequested());
 }
 
 /** The server writes notifications, suggestions and thread messages in the account's locale. */
 function* syncAccountLocale() {
-  const me = yield* select(selectMe);
   const locale = getCurrentLanguage();
-  if (!me || me.locale === locale) return;
-
-  const result = yield* callApi('PATCH /me', { body: { locale } });
-  if (!result.ok) return;
-  yield* put(meUpdated(result.data));
-  yield* put(refetchRequested());
+  while ((yield* select(selectMe))?.locale !== locale) {
+    const result = yield* callApi('PATCH /me', { body: { locale } });
+    if (result.ok) {
+      yield* put(meUpdated(result.data));
+      yield* put(refetchRequested());
+      return;
+    }
+    yield* take(siteLoaded);
+  }
 }
 
 export function* languageSaga() {
   yield* takeEvery(languageSelected, applyLanguage);
-  yield* takeLatest([languageApplied, siteLoaded], syncAccountLocale);
+  // Not after every load: two phones in different languages would overwrite each other forever.
+  yield* takeLatest(syncRequested, syncAccountLocale);
+  yield* take(siteLoaded);
+  yield* put(syncRequested());
 }

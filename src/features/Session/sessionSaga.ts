@@ -3,13 +3,8 @@ import { call, fork, put, takeEvery } from 'typed-redux-saga';
 import { getServices } from '~common/sagas/getServices';
 import { eraseCache, restoreCache } from '~features/Cache/cacheSaga';
 
-import {
-  type Credentials,
-  signedIn,
-  signedOut,
-  signOutRequested,
-  storedSessionMissing,
-} from './sessionSlice';
+import { type Credentials, signedIn, signedOut, storedSessionMissing } from './sessionSlice';
+import { signOutSaga } from './signOutSaga';
 
 const STORAGE_KEY = 'session';
 
@@ -32,13 +27,6 @@ function* restoreSession() {
   yield* call(startSession, credentials);
 }
 
-function* signOut() {
-  const { api } = yield* getServices();
-  // The phone signs out at once, also when the server cannot be reached.
-  yield* fork(() => api.request('POST /auth/sign-out'));
-  yield* put(signedOut('requested'));
-}
-
 function* eraseSession() {
   const { api, storage } = yield* getServices();
   api.setToken(null);
@@ -47,7 +35,7 @@ function* eraseSession() {
 }
 
 export function* sessionSaga() {
-  yield* takeEvery(signOutRequested, signOut);
+  yield* fork(signOutSaga);
   yield* takeEvery(signedOut, eraseSession);
   yield* call(restoreSession);
 }

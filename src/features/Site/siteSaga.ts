@@ -1,3 +1,4 @@
+import type { Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -23,7 +24,7 @@ import {
   requestFailed,
   selectHasRequestFailed,
   selectIsSocketConnected,
-  socketConnected,
+  serverResponded,
   socketDisconnected,
 } from '~features/Connectivity/connectivitySlice';
 
@@ -64,6 +65,7 @@ function* loadSite() {
   try {
     const result = yield* call(fetchSnapshot);
     const concurrentUpdates = yield* flush(updates);
+    if (result.ok || result.error.code !== 'offline') yield* put(serverResponded());
     yield* put(
       result.ok
         ? siteLoaded({ snapshot: result.data, concurrentUpdates, receivedAtMs: Date.now() })
@@ -107,13 +109,16 @@ function* retryUntilRecovered() {
   }
 }
 
+const isConnectionLoss = (action: Action) =>
+  socketDisconnected.match(action) || (reachabilityChanged.match(action) && !action.payload);
+
 /** A command's outcome arrives by the socket, so without one its unit would stay pending. */
 function* expirePendingUnits() {
   const { isTimedOut } = yield* race({
-    reconnection: take(socketConnected),
+    load: take(siteLoaded),
     isTimedOut: delay(COMMAND_TIMEOUT_MS),
   });
-  if (isTimedOut && !(yield* select(selectIsSocketConnected))) yield* put(pendingUnitsExpired());
+  if (isTimedOut) yield* put(pendingUnitsExpired());
 }
 
 export function* siteSaga() {
@@ -123,5 +128,5 @@ export function* siteSaga() {
     yield* put(refetchRequested());
   });
   yield* takeLeading([requestFailed, siteLoadFailed], retryUntilRecovered);
-  yield* takeLeading([socketDisconnected, reachabilityChanged], expirePendingUnits);
+  yield* takeLeading(isConnectionLoss, expirePendingUnits);
 }

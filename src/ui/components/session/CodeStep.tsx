@@ -1,4 +1,5 @@
 import { useFormik } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -39,13 +40,17 @@ export function CodeStep() {
   const reopenEmailStep = () => dispatch(emailStepReopened());
   useBackButton(reopenEmailStep);
 
-  async function changeCode(text: string) {
+  function changeCode(text: string) {
     const code = extractCode(text);
     if (code === form.values.code) return;
     if (error) dispatch(signInErrorDismissed());
     form.resetForm({ values: { code } });
-    if (code.length === CODE_LENGTH) await form.submitForm();
   }
+
+  const { submitForm, values } = form;
+  useEffect(() => {
+    if (values.code.length === CODE_LENGTH) void submitForm();
+  }, [submitForm, values.code]);
 
   const isCodeRefused = error?.code === 'invalid_code';
   const validationMessage = form.errors.code && t('session.code.invalid');

@@ -1,0 +1,8 @@
+/** Returns a promise that the test resolves, to hold a response back. */
+export function createDeferred() {
+  let resolve;
+  const promise = new Promise(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}

@@ -5,6 +5,8 @@ import { createFakeServices } from '~dev/fakes/fakeServices';
 
 import { renderApp } from '../../support/renderApp';
 
+jest.useFakeTimers();
+
 const getTabLabels = () => screen.getAllByRole('tab').map(tab => tab.props.accessibilityLabel);
 
 it('gives a manager all five tabs', async () => {

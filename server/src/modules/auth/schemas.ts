@@ -18,7 +18,6 @@ export const signInCodeSchema = z
 export const signInResultSchema = z
   .object({ token: z.string(), role: roleSchema, siteId: z.string() })
   .meta({ id: 'SignInResult' });
-export type SignInResult = z.infer<typeof signInResultSchema>;
 
 export const profileSchema = z
   .object({

@@ -1,0 +1,46 @@
+import type { RequestHandler } from 'express';
+
+import { type Adapters, createContext } from './context.js';
+import { createApp } from './createApp.js';
+import { createServices, startServices } from './createServices.js';
+import { prepareDatabase } from './db/prepareDatabase.js';
+import { createHttpListener, createMqttListener, startListener } from './listeners.js';
+import { createHubEndpoint } from './mqtt/createHubEndpoint.js';
+import { createRealtimeServer } from './realtime/createRealtimeServer.js';
+
+interface ServerOptions extends Adapters {
+  /** Runs before every HTTP route and Socket.IO request. */
+  middleware?: RequestHandler[];
+}
+
+/** The composition root. It opens and migrates the database; nothing listens until `start`. */
+export async function createServer({ middleware = [], ...adapters }: ServerOptions) {
+  const { config } = adapters;
+  const context = createContext(adapters, await prepareDatabase(config.dataDirectory));
+  const services = createServices(context);
+  const realtime = createRealtimeServer(context, services);
+  const hubEndpoint = createHubEndpoint(context, services);
+  const httpServer = createHttpListener(config, createApp(context, services, middleware));
+  const mqttServer = createMqttListener(config, hubEndpoint.handleConnection);
+
+  async function start() {
+    realtime.start(httpServer, middleware);
+    await hubEndpoint.start();
+    // Binding first keeps a second instance, started by mistake, from touching the first one's state.
+    const httpListener = await startListener(httpServer, config.port, config.host);
+    const mqttListener = await startListener(mqttServer, config.mqttPort, config.mqttHost);
+    startServices(services);
+
+    async function stop(): Promise<void> {
+      context.scheduler.stop();
+      const listenersClosed = Promise.all([httpListener.close(), mqttListener.close()]);
+      realtime.stop();
+      await hubEndpoint.stop();
+      await listenersClosed;
+      context.db.$client.close();
+    }
+    return { port: httpListener.port, mqttPort: mqttListener.port, stop };
+  }
+
+  return { context, services, start };
+}

@@ -1,0 +1,81 @@
+import type { Context } from '../../context.js';
+import { floorToHour, HOUR_MS } from '../../durations.js';
+import { formatTimestamp } from '../../validation.js';
+import { MAX_SILENCE_MS } from '../devices/deviceService.js';
+import { type HistoryReading, METRICS, type MetricValues } from './schemas.js';
+
+/** A range that starts inside one bucket and ends inside another spans one more. */
+const MAX_BUCKET_COUNT = 299;
+const MAX_RAW_HOURS = 48;
+const TREND_HOUR_COUNT = 24;
+
+const SELECT_RAW_BUCKETS = `
+  SELECT min(at) AS firstAt, max(at) AS lastAt,
+    ${METRICS.map(name => `round(avg(${name}), 2) AS ${name}`).join(', ')}
+  FROM readings WHERE sensorId = :sensorId AND at >= :from
+  GROUP BY CAST((at - :from) / :bucketMs AS INTEGER) ORDER BY firstAt`;
+
+const SELECT_HOURLY_BUCKETS = `
+  SELECT min(hourAt) AS firstAt, max(hourAt) AS lastAt,
+    ${METRICS.map(name => `round(sum(${name}Sum) / sum(${name}Count), 2) AS ${name}`).join(', ')}
+  FROM hourly_readings WHERE sensorId = :sensorId AND hourAt >= :from
+  GROUP BY CAST((hourAt - :from) / :bucketMs AS INTEGER) ORDER BY firstAt`;
+
+const SELECT_TREND = `
+  SELECT hourAt, round(tempCSum / tempCCount, 1) FROM hourly_readings
+  WHERE sensorId = ? AND hourAt BETWEEN ? AND ?`;
+
+interface BucketQuery {
+  sensorId: string;
+  from: number;
+  bucketMs: number;
+}
+
+type Bucket = MetricValues & { firstAt: number; lastAt: number };
+
+function toHistory(sensorId: string, buckets: Bucket[], maxIntervalMs: number): HistoryReading[] {
+  return buckets.map(({ firstAt, lastAt, ...values }, index) => ({
+    sensorId,
+    at: formatTimestamp(lastAt),
+    ...values,
+    isAfterGap: firstAt - (buckets[index - 1]?.lastAt ?? firstAt) > maxIntervalMs,
+  }));
+}
+
+export function createHistoryService({ db, clock }: Context) {
+  const selectRawBuckets = db.$client.prepare<BucketQuery, Bucket>(SELECT_RAW_BUCKETS);
+  const selectHourlyBuckets = db.$client.prepare<BucketQuery, Bucket>(SELECT_HOURLY_BUCKETS);
+  const selectTrend = db.$client
+    .prepare<[string, number, number], [number, number | null]>(SELECT_TREND)
+    .raw();
+
+  return {
+    /** Returns at most 300 bucket means, oldest first. Long ranges read the hourly rollup. */
+    listHistory(sensorId: string, hours: number): HistoryReading[] {
+      const from = clock.now() - hours * HOUR_MS;
+      if (hours <= MAX_RAW_HOURS) {
+        // The margin covers readings from a hub whose clock is a few minutes ahead.
+        const bucketMs = (hours * HOUR_MS + MAX_SILENCE_MS) / MAX_BUCKET_COUNT;
+        const buckets = selectRawBuckets.all({ sensorId, from, bucketMs });
+        return toHistory(sensorId, buckets, MAX_SILENCE_MS);
+      }
+      const bucketMs = Math.ceil(hours / MAX_BUCKET_COUNT) * HOUR_MS;
+      return toHistory(sensorId, selectHourlyBuckets.all({ sensorId, from, bucketMs }), HOUR_MS);
+    },
+
+    /** Returns 24 hourly mean temperatures that end with the current hour. */
+    getTempTrend(sensorId: string | null): (number | null)[] {
+      const trend = new Array<number | null>(TREND_HOUR_COUNT).fill(null);
+      if (sensorId === null) return trend;
+
+      const lastHourAt = floorToHour(clock.now());
+      const firstHourAt = lastHourAt - (TREND_HOUR_COUNT - 1) * HOUR_MS;
+      for (const [hourAt, meanC] of selectTrend.all(sensorId, firstHourAt, lastHourAt)) {
+        trend[(hourAt - firstHourAt) / HOUR_MS] = meanC;
+      }
+      return trend;
+    },
+  };
+}
+
+export type HistoryService = ReturnType<typeof createHistoryService>;

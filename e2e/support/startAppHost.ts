@@ -1,9 +1,9 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import serveStatic from 'serve-static';
-
-import { listenOnFreePort } from './listenOnFreePort';
 
 const EXPORT_DIRECTORY = path.join(__dirname, '../../dev/dist');
 
@@ -16,6 +16,7 @@ export async function startAppHost() {
   const server = createServer((request, response) =>
     serveFile(request, response, () => response.writeHead(404).end())
   );
-  const port = await listenOnFreePort(server);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}`, stop: () => server.close() };
 }

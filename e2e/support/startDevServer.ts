@@ -4,24 +4,27 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { findFreePorts } from './listenOnFreePort';
-
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const READY_MESSAGE = 'Mildair dev server is ready';
 
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
 
+function parsePort(output: string, label: string): number {
+  const port = output.match(new RegExp(`${label} +\\w+://localhost:(\\d+)`))?.[1];
+  if (!port) throw new Error(`The server printed no URL for ${label}:\n${output}`);
+  return Number(port);
+}
+
 /** Starts the server's dev entry on loopback, with a newly seeded database. */
 export async function startDevServer() {
-  const [apiPort, mqttPort, panelPort] = await findFreePorts(3);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'mildair-e2e-'));
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
-      PORT: String(apiPort),
-      MQTT_PORT: String(mqttPort),
-      DEV_PORT: String(panelPort),
+      PORT: '0',
+      MQTT_PORT: '0',
+      DEV_PORT: '0',
       DEV_HOST: '127.0.0.1',
       DATA_DIR: dataDirectory,
       HISTORY_DAYS: process.env.HISTORY_DAYS ?? '1',
@@ -39,6 +42,10 @@ export async function startDevServer() {
     }
     void exit.then(([code]) => reject(new Error(`The server exited with ${code}:\n${output}`)));
   });
+
+  const [apiPort, mqttPort, panelPort] = ['API', 'MQTT', 'Dev panel'].map(label =>
+    parsePort(output, label)
+  );
 
   return {
     apiPort,

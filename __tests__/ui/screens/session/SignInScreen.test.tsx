@@ -86,7 +86,7 @@ describe('the code step', () => {
     expect(services.api.getRequests('POST /auth/verify')).toEqual([]);
   });
 
-  it('says that a wrong code is wrong', async () => {
+  it('explains and clears a wrong code', async () => {
     const services = createFakeServices();
     services.api.setHandler('POST /auth/verify', () => createFailure('invalid_code'));
     await submitEmail(services);
@@ -94,6 +94,7 @@ describe('the code step', () => {
     await enterCode('000000');
 
     expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
   });
 
   it('tells a deleted account to contact the provider', async () => {
@@ -112,7 +113,8 @@ describe('the code step', () => {
   it('does not offer a new code at first', async () => {
     await submitEmail(createFakeServices());
 
-    expect(screen.getByRole('button', { name: /Send a new code in \d+ s/ })).toBeDisabled();
+    expect(screen.getByText(/Send a new code in \d+ s/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Send a new code/ })).toBeNull();
   });
 
   it('sends a new code on request after 30 seconds', async () => {

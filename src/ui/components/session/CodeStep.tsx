@@ -29,7 +29,8 @@ export function CodeStep() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { email, sentCodeCount, pendingRequest, error } = useAppSelector(selectSignIn);
-  const form = useFormik({
+  const isCodeRefused = error?.code === 'invalid_code';
+  const { values, errors, submitForm, resetForm } = useFormik({
     initialValues: { code: '' },
     validationSchema: codeSchema,
     onSubmit: async ({ code }) => {
@@ -42,18 +43,21 @@ export function CodeStep() {
 
   function changeCode(text: string) {
     const code = extractCode(text);
-    if (code === form.values.code) return;
+    if (code === values.code) return;
     if (error) dispatch(signInErrorDismissed());
-    form.resetForm({ values: { code } });
+    resetForm({ values: { code } });
   }
 
-  const { submitForm, values } = form;
   useEffect(() => {
     if (values.code.length === CODE_LENGTH) void submitForm();
   }, [submitForm, values.code]);
 
-  const isCodeRefused = error?.code === 'invalid_code';
-  const validationMessage = form.errors.code && t('session.code.invalid');
+  // A full field takes no more digits, so a refused code is cleared for the next attempt.
+  useEffect(() => {
+    if (isCodeRefused) resetForm({ values: { code: '' } });
+  }, [isCodeRefused, resetForm]);
+
+  const validationMessage = errors.code && t('session.code.invalid');
 
   return (
     <DetailScreen
@@ -63,7 +67,7 @@ export function CodeStep() {
         <Button
           label={t('session.code.submit')}
           loading={pendingRequest === 'verification'}
-          onPress={form.submitForm}
+          onPress={submitForm}
         />
       }
     >
@@ -73,7 +77,7 @@ export function CodeStep() {
         </AppText>
         <CodeField
           label={t('session.code.label')}
-          value={form.values.code}
+          value={values.code}
           error={isCodeRefused ? t('common.errors.invalid_code') : validationMessage}
           onChangeText={changeCode}
         />

@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { spacing } from '~common/theme/tokens';
@@ -9,7 +10,7 @@ import { emailSchema } from '~features/Session/signInSchemas';
 import { codeRequested, selectSignIn } from '~features/Session/signInSlice';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { Screen } from '~ui/layouts/Screen';
-import { ScrollContent } from '~ui/layouts/ScrollContent';
+import { scrollContentProps } from '~ui/layouts/scrollContentProps';
 import { AppText } from '~ui/presentation/AppText';
 import { Button } from '~ui/presentation/Button';
 import { LogoMark } from '~ui/presentation/LogoMark';
@@ -34,6 +35,10 @@ export function EmailStep() {
     ? t('session.email.invalid')
     : t('session.email.required');
 
+  // On a small phone, the keyboard would otherwise cover the field and its error.
+  const scrollViewRef = useRef<ScrollView>(null);
+  const revealForm = () => scrollViewRef.current?.scrollToEnd({ animated: false });
+
   return (
     <Screen
       footer={
@@ -44,7 +49,12 @@ export function EmailStep() {
         />
       }
     >
-      <ScrollContent>
+      <ScrollView
+        {...scrollContentProps}
+        ref={scrollViewRef}
+        onLayout={revealForm}
+        onContentSizeChange={revealForm}
+      >
         <View style={styles.brand}>
           <LogoMark />
           <AppText variant="title">{t('common.appName')}</AppText>
@@ -75,7 +85,7 @@ export function EmailStep() {
             <Notice icon="account-clock" tone="primary" message={t('common.errors.unauthorized')} />
           )}
         </View>
-      </ScrollContent>
+      </ScrollView>
     </Screen>
   );
 }

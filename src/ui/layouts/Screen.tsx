@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
@@ -18,17 +18,19 @@ interface ScreenProps {
 export function Screen({ children, footer, hasTabBar }: ScreenProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const containerRef = useRef<View>(null);
+  const windowHeight = useSafeAreaFrame().height;
   const [windowOffset, setWindowOffset] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   // KeyboardAvoidingView measures itself against its parent, so the keyboard would cover the
-  // footer by the height of the offline banner.
-  const measureWindowOffset = () =>
-    containerRef.current?.measureInWindow((_, y) => setWindowOffset(y));
+  // footer by the height of the offline banner. measureInWindow would include the transform of
+  // the navigator's opening transition.
+  function updateWindowOffset({ nativeEvent }: LayoutChangeEvent) {
+    if (!hasTabBar) setWindowOffset(windowHeight - nativeEvent.layout.height);
+  }
 
   return (
-    <View ref={containerRef} onLayout={measureWindowOffset} style={styles.fill}>
+    <View onLayout={updateWindowOffset} style={styles.fill}>
       <LinearGradient
         colors={[colors.gradientStart, colors.gradientEnd]}
         style={StyleSheet.absoluteFill}

@@ -19,6 +19,9 @@ const createManySpaces = count =>
     floor: index === 0 ? '2F' : '1F',
   }));
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('DashboardScreen', () => {
   it('averages the latest temperatures', async () => {
     await renderDashboard([

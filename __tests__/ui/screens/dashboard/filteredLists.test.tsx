@@ -16,6 +16,9 @@ const getRankedNames = () =>
     .getAllByRole('button', { name: /ppm/ })
     .map(row => within(row).getByText(/^(Archive|Lounge|Sales)$/).props.children);
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('SpaceRankingScreen', () => {
   it('lists the highest value first and a stale one last', async () => {
     await openCard(/Highest CO₂/, [

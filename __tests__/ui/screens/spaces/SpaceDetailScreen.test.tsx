@@ -22,6 +22,9 @@ const renderSpace = (space, me = createUser()) =>
 
 const getTile = name => screen.getByRole('radio', { name });
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('SpaceDetailScreen', () => {
   it.each([
     ['Temperature', /25\.6°C/],

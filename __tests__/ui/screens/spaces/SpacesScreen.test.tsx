@@ -30,6 +30,9 @@ const enterQuery = query =>
   fireEvent.changeText(screen.getByLabelText('Search by name or floor'), query);
 const selectChip = name => fireEvent.press(screen.getByRole('radio', { name }));
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('SpacesScreen', () => {
   it('lists spaces from the lowest floor up', async () => {
     await renderSpaces(SPACES);

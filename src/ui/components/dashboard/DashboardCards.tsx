@@ -1,15 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '~common/theme/tokens';
 import { selectSpaceCount } from '~features/Monitoring/spaceSelectors';
 import { NoSpacesState } from '~ui/components/site/NoSpacesState';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { useEffectiveWidth } from '~ui/hooks/useIsCompactLayout';
 import { Grid } from '~ui/layouts/Grid';
+import { Card } from '~ui/presentation/Card';
 
-import { ClimateCard } from './ClimateCard';
 import { FaultsCard } from './FaultsCard';
 import { FloorSummaries } from './FloorSummaries';
 import { HighestReadingCard } from './HighestReadingCard';
 import { OpenFeedbackCard } from './OpenFeedbackCard';
 import { RunningUnitsCard } from './RunningUnitsCard';
+import { SiteAverages } from './SiteAverages';
+import { SpaceGrid } from './SpaceGrid';
 
 const MAX_TILE_COUNT = 20;
 const MIN_TWO_COLUMN_WIDTH = 280;
@@ -22,7 +27,10 @@ export function DashboardCards() {
   if (spaceCount === 0) return <NoSpacesState />;
   return (
     <>
-      <ClimateCard showsTiles={showsTiles} />
+      <Card style={styles.climate}>
+        <SiteAverages />
+        {showsTiles && <SpaceGrid />}
+      </Card>
       <Grid columnCount={columnCount}>
         <HighestReadingCard metric="co2Ppm" />
         <HighestReadingCard metric="pm25" />
@@ -35,3 +43,7 @@ export function DashboardCards() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  climate: { gap: spacing.sm, padding: spacing.screen },
+});

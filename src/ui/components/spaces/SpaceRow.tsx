@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '~common/theme/tokens';
 import { getMetricValue } from '~features/Monitoring/airQuality';
-import { useIsCompactLayout } from '~ui/hooks/useIsCompactLayout';
+import { useEffectiveWidth } from '~ui/hooks/useIsCompactLayout';
 import { useSpace } from '~ui/hooks/useSpace';
 import { AppText } from '~ui/presentation/AppText';
 import { Card } from '~ui/presentation/Card';
@@ -13,9 +13,13 @@ import { TrendLine } from '~ui/presentation/TrendLine';
 
 import { SpaceStatus } from './SpaceStatus';
 
+const WIDTH_WITHOUT_TREND = 276;
+const MIN_TREND_WIDTH = 40;
+const MAX_TREND_WIDTH = 72;
+
 export const SpaceRow = memo(function SpaceRow({ spaceId }: { spaceId: string }) {
   const navigation = useNavigation();
-  const isCompact = useIsCompactLayout();
+  const trendWidth = Math.min(MAX_TREND_WIDTH, useEffectiveWidth() - WIDTH_WITHOUT_TREND);
   const { space, isLive } = useSpace(spaceId);
   if (!space) return null;
 
@@ -27,7 +31,9 @@ export const SpaceRow = memo(function SpaceRow({ spaceId }: { spaceId: string })
         </AppText>
         <SpaceStatus space={space} isLive={isLive} />
       </View>
-      {!isCompact && <TrendLine values={space.tempTrend} width={72} height={30} muted={!isLive} />}
+      {trendWidth >= MIN_TREND_WIDTH && (
+        <TrendLine values={space.tempTrend} width={trendWidth} height={30} muted={!isLive} />
+      )}
       <Temperature valueC={getMetricValue(space, 'tempC')} color={isLive ? 'text' : 'muted'} />
     </Card>
   );

@@ -1,9 +1,10 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '~common/theme/tokens';
 
 /** A row of chips or cards that scrolls to the screen's edges from inside the screen margin. */
-export function HorizontalScroller(props: ScrollViewProps) {
+export function HorizontalScroller(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       horizontal

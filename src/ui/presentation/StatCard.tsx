@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '~common/theme/tokens';
+import { useIsCompactLayout } from '~ui/hooks/useIsCompactLayout';
 import { Row } from '~ui/layouts/Row';
 
 import type { Appearance } from './appearances';
@@ -18,11 +19,13 @@ interface StatCardProps extends Appearance {
 }
 
 export function StatCard({ icon, tone, label, value, unit, detail, onPress }: StatCardProps) {
+  const isCompact = useIsCompactLayout();
+
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap={spacing.sm}>
-        <IconCircle icon={icon} tone={tone} size={28} />
-        <AppText variant="secondary" color="muted" style={styles.label}>
+      <Row gap={6}>
+        <IconCircle icon={icon} tone={tone} size={isCompact ? 22 : 28} />
+        <AppText variant={isCompact ? 'caption' : 'secondary'} color="muted" style={styles.label}>
           {label}
         </AppText>
       </Row>

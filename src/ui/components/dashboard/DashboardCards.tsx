@@ -4,7 +4,7 @@ import { spacing } from '~common/theme/tokens';
 import { selectSpaceCount } from '~features/Monitoring/spaceSelectors';
 import { NoSpacesState } from '~ui/components/site/NoSpacesState';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
-import { useEffectiveWidth } from '~ui/hooks/useIsCompactLayout';
+import { useColumnCount } from '~ui/hooks/useColumnCount';
 import { Grid } from '~ui/layouts/Grid';
 import { Card } from '~ui/presentation/Card';
 
@@ -17,11 +17,12 @@ import { SiteAverages } from './SiteAverages';
 import { SpaceGrid } from './SpaceGrid';
 
 const MAX_TILE_COUNT = 20;
-const MIN_TWO_COLUMN_WIDTH = 280;
+const WIDTH_PER_COLUMN = 140;
+const MAX_COLUMN_COUNT = 2;
 
 export function DashboardCards() {
   const spaceCount = useAppSelector(selectSpaceCount);
-  const columnCount = useEffectiveWidth() < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
+  const columnCount = Math.min(MAX_COLUMN_COUNT, useColumnCount(WIDTH_PER_COLUMN));
   const showsTiles = spaceCount <= MAX_TILE_COUNT;
 
   if (spaceCount === 0) return <NoSpacesState />;

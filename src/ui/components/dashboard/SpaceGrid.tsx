@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '~common/theme/tokens';
 import { selectFloorsFromTop } from '~features/Monitoring/spaceSelectors';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
-import { useEffectiveWidth } from '~ui/hooks/useIsCompactLayout';
+import { useColumnCount } from '~ui/hooks/useColumnCount';
 import { Grid } from '~ui/layouts/Grid';
 import { Row } from '~ui/layouts/Row';
 import { AppText } from '~ui/presentation/AppText';
@@ -17,8 +17,8 @@ const FLOOR_LABEL_WIDTHS = { short: 26, long: 52 };
 const MAX_SHORT_LABEL_LENGTH = 3;
 
 /** Balances the rows: four tiles where three fit become two rows of two. */
-function getColumnCount(tileCount: number, width: number): number {
-  const rowCount = Math.ceil(tileCount / Math.max(1, Math.floor(width / WIDTH_PER_COLUMN)));
+function balanceColumnCount(tileCount: number, maxColumnCount: number): number {
+  const rowCount = Math.ceil(tileCount / maxColumnCount);
   return Math.ceil(tileCount / rowCount);
 }
 
@@ -26,7 +26,7 @@ export function SpaceGrid() {
   const { t } = useTranslation();
   const floors = useAppSelector(selectFloorsFromTop);
   const maxTileCount = Math.max(...floors.map(({ items }) => items.length));
-  const columnCount = getColumnCount(maxTileCount, useEffectiveWidth());
+  const columnCount = balanceColumnCount(maxTileCount, useColumnCount(WIDTH_PER_COLUMN));
   const hasLongLabel = floors.some(({ floor }) => floor.length > MAX_SHORT_LABEL_LENGTH);
   const labelWidth = FLOOR_LABEL_WIDTHS[hasLongLabel ? 'long' : 'short'];
 

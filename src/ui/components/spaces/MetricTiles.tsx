@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Metric } from '~common/api/types';
 import { getMetricBand, getMetricValue, METRICS } from '~features/Monitoring/airQuality';
-import { useIsCompactLayout } from '~ui/hooks/useIsCompactLayout';
+import { useColumnCount } from '~ui/hooks/useColumnCount';
 import { useSpace } from '~ui/hooks/useSpace';
 import { Grid } from '~ui/layouts/Grid';
 
 import { MetricTile } from './MetricTile';
+
+const WIDTH_PER_COLUMN = 118;
+const MAX_COLUMN_COUNT = 3;
 
 interface MetricTilesProps {
   spaceId: string;
@@ -16,16 +19,12 @@ interface MetricTilesProps {
 
 export function MetricTiles({ spaceId, selectedMetric, onSelect }: MetricTilesProps) {
   const { t } = useTranslation();
-  const isCompact = useIsCompactLayout();
+  const columnCount = Math.min(MAX_COLUMN_COUNT, useColumnCount(WIDTH_PER_COLUMN));
   const { space, isLive } = useSpace(spaceId);
   if (!space) return null;
 
   return (
-    <Grid
-      role="radiogroup"
-      aria-label={t('monitoring.detail.readings')}
-      columnCount={isCompact ? 2 : 3}
-    >
+    <Grid role="radiogroup" aria-label={t('monitoring.detail.readings')} columnCount={columnCount}>
       {METRICS.map(metric => (
         <MetricTile
           key={metric}

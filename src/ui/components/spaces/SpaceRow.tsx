@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '~common/theme/tokens';
 import { getMetricValue } from '~features/Monitoring/airQuality';
-import { useEffectiveWidth } from '~ui/hooks/useIsCompactLayout';
+import { useEffectiveWidth } from '~ui/hooks/useEffectiveWidth';
 import { useSpace } from '~ui/hooks/useSpace';
 import { AppText } from '~ui/presentation/AppText';
 import { Card } from '~ui/presentation/Card';

@@ -1,11 +1,11 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { createUser } from '~dev/factories';
 import { createSuccess } from '~dev/fakes/fakeApi';
 import { createFakeServices } from '~dev/fakes/fakeServices';
 import { App } from '~ui/App';
 
-import { STORED_CREDENTIALS } from '../support/startStore';
+import { startStore, stopStores, STORED_CREDENTIALS } from '../support/startStore';
 
 jest.useFakeTimers();
 
@@ -35,6 +35,21 @@ it('returns to the signed-in app after the restart', async () => {
   services.api.setHandler('GET /me', () => createSuccess(createUser()));
 
   await userEvent.press(restartButton);
+
+  expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+});
+
+it('recovers with a restart from a cache entry that cannot be rendered', async () => {
+  const { services } = await startStore();
+  stopStores();
+  const entry = await services.storage.read('siteCache');
+  entry.site.records.me.site.hubIds = null;
+  await services.storage.write('siteCache', entry);
+  services.socket.setServerUp(false);
+  render(<App services={services} />);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Restart Mildair' }));
+  await act(async () => services.socket.setServerUp(true));
 
   expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
 });

@@ -50,5 +50,3 @@ export function createFakeServices(site: Partial<SiteSnapshot> = {}) {
   services satisfies Services;
   return services;
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,4 +1,5 @@
 import type { Services } from '~common/services/services';
+import { eraseCache } from '~features/Cache/cacheSaga';
 
 import { AppProviders } from './containers/AppProviders';
 import { ErrorBoundary } from './containers/ErrorBoundary';
@@ -20,8 +21,9 @@ function RestartableApp({ services }: AppProps) {
 }
 
 export function App({ services }: AppProps) {
+  // If cached data caused the error, every restart would otherwise fail in the same way.
   return (
-    <ErrorBoundary>
+    <ErrorBoundary onError={() => eraseCache(services.storage)}>
       <RestartableApp services={services} />
     </ErrorBoundary>
   );

@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 import { call, delay, fork, put, race, select, take } from 'typed-redux-saga';
 
 import { getServices } from '~common/sagas/getServices';
+import type { StorageService } from '~common/services/storageService';
 import {
   foregroundChanged,
   reachabilityChanged,
@@ -34,10 +35,7 @@ export function* restoreCache(accountEmail: string) {
   }
 }
 
-export function* eraseCache() {
-  const { storage } = yield* getServices();
-  yield* call(storage.remove, STORAGE_KEY);
-}
+export const eraseCache = (storage: StorageService) => storage.remove(STORAGE_KEY);
 
 function* selectCachedSite() {
   return {

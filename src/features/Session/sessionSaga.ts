@@ -31,7 +31,7 @@ function* eraseSession() {
   const { api, storage } = yield* getServices();
   api.setToken(null);
   yield* call(storage.remove, STORAGE_KEY);
-  yield* call(eraseCache);
+  yield* call(eraseCache, storage);
 }
 
 export function* sessionSaga() {

@@ -5,7 +5,11 @@ import { CrashScreen } from '~ui/screens/session/CrashScreen';
 
 import { AppearanceProvider } from './AppearanceProvider';
 
-export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+interface ErrorBoundaryProps extends PropsWithChildren {
+  onError: () => void;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
@@ -15,6 +19,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
   componentDidCatch() {
     // After an error during launch, the splash screen would cover the restart button.
     hideSplashScreen();
+    this.props.onError();
   }
 
   render() {

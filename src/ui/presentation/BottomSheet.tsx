@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, radius, spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { useAnimatedProgress } from '~ui/hooks/useAnimatedProgress';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 const SLIDE_DISTANCE = 80;
+const MAX_HEIGHT_RATIO = 0.85;
 
 interface BottomSheetProps {
   visible: boolean;
@@ -34,10 +36,12 @@ export function BottomSheet({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const translateY = useAnimatedProgress(visible, motion.slowMs).interpolate({
     inputRange: [0, 1],
     outputRange: [SLIDE_DISTANCE, 0],
   });
+  useAnnouncement(visible ? title : undefined);
 
   return (
     <Portal>
@@ -54,6 +58,7 @@ export function BottomSheet({
           style={[
             styles.sheet,
             {
+              maxHeight,
               backgroundColor: colors.surface,
               paddingBottom: insets.bottom + spacing.screen,
               transform: [{ translateY }],
@@ -62,7 +67,7 @@ export function BottomSheet({
         >
           <View style={styles.header}>
             <View style={styles.titles}>
-              <AppText role="heading" aria-live="polite" variant="headline">
+              <AppText role="heading" variant="headline">
                 {title}
               </AppText>
               {subtitle && (
@@ -88,9 +93,8 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { maxHeight: '88%', shadowOpacity: 0 },
+  container: { shadowOpacity: 0 },
   sheet: {
-    flexShrink: 1,
     gap: spacing.gap,
     paddingTop: spacing.screen,
     borderTopLeftRadius: radius.sheet,

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { radius, spacing } from '~common/theme/tokens';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -30,6 +33,8 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  useAnnouncement(visible ? title : undefined);
 
   return (
     <Portal>
@@ -39,7 +44,7 @@ export function ConfirmDialog({
         overlayAccessibilityLabel={t('common.actions.close')}
         contentContainerStyle={styles.container}
       >
-        <Card role="alertdialog" aria-label={title} style={styles.dialog}>
+        <Card role="alertdialog" aria-label={title} style={[styles.dialog, { maxHeight }]}>
           <ScrollView contentContainerStyle={styles.text}>
             <AppText role="heading" variant="headline">
               {title}
@@ -67,8 +72,8 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  container: { margin: spacing.lg, maxHeight: '90%', shadowOpacity: 0 },
-  dialog: { flexShrink: 1, gap: spacing.lg, padding: spacing.lg, borderRadius: radius.sheet },
+  container: { margin: spacing.lg, shadowOpacity: 0 },
+  dialog: { gap: spacing.lg, padding: spacing.lg, borderRadius: radius.sheet },
   text: { gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   action: { flexGrow: 1 },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '~common/theme/tokens';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 
 import type { Appearance } from './appearances';
 import { AppText } from './AppText';
@@ -16,8 +17,10 @@ interface NoticeProps extends Appearance {
 
 /** An inline explanation of a failure or restriction, with the next action. */
 export function Notice({ icon, tone, title, message, action }: NoticeProps) {
+  useAnnouncement(title ?? message);
+
   return (
-    <Card role="alert" aria-live="polite" style={styles.notice}>
+    <Card role="alert" style={styles.notice}>
       <IconCircle icon={icon} tone={tone} />
       <View style={styles.text}>
         {title && <AppText variant="label">{title}</AppText>}

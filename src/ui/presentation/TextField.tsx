@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, sizes, spacing } from '~common/theme/tokens';
 import { fontFamilies } from '~common/theme/typography';
 import { useAppTheme } from '~common/theme/useAppTheme';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
@@ -27,6 +28,7 @@ export function TextField({
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.border;
+  useAnnouncement(error);
 
   return (
     <View style={styles.container}>
@@ -66,7 +68,7 @@ export function TextField({
         )}
       </View>
       {error && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="poor">
+        <AppText role="alert" variant="secondary" color="poor">
           {error}
         </AppText>
       )}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Metric } from '~common/api/types';
 import { formatMetricValue, METRIC_UNITS } from '~common/format/metrics';
@@ -11,8 +10,8 @@ import { useSpace } from '~ui/hooks/useSpace';
 import { Row } from '~ui/layouts/Row';
 import { AppText } from '~ui/presentation/AppText';
 import { BandPill } from '~ui/presentation/BandPill';
-import { Card } from '~ui/presentation/Card';
 import { MetricValue } from '~ui/presentation/MetricValue';
+import { SpaceCard } from '~ui/presentation/SpaceCard';
 
 interface RankingRowProps {
   spaceId: string;
@@ -26,35 +25,24 @@ export const RankingRow = memo(function RankingRow({ spaceId, metric }: RankingR
   const band = getMetricBand(space, metric);
 
   return (
-    <Card
-      onPress={() => navigation.navigate('SpaceDetail', { spaceId, metric })}
-      style={styles.card}
-    >
-      <View style={styles.text}>
-        <AppText variant="label">{space.name}</AppText>
+    <SpaceCard
+      name={space.name}
+      status={
         <Row gap={spacing.sm} wrap>
           <AppText variant="secondary" color="muted">
             {space.floor}
           </AppText>
           {isLive ? band && <BandPill band={band} /> : <SensorStatusPill spaceId={spaceId} />}
         </Row>
-      </View>
+      }
+      onPress={() => navigation.navigate('SpaceDetail', { spaceId, metric })}
+    >
       <MetricValue
         value={formatMetricValue(metric, getMetricValue(space, metric))}
         unit={METRIC_UNITS[metric]}
         size="smallValue"
         color={isLive ? 'text' : 'muted'}
       />
-    </Card>
+    </SpaceCard>
   );
-});
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  text: { flex: 1, gap: spacing.xs },
 });

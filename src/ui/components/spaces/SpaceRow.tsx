@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '~common/theme/tokens';
 import { getMetricValue } from '~features/Monitoring/airQuality';
 import { useEffectiveWidth } from '~ui/hooks/useEffectiveWidth';
 import { useSpace } from '~ui/hooks/useSpace';
-import { AppText } from '~ui/presentation/AppText';
-import { Card } from '~ui/presentation/Card';
+import { SpaceCard } from '~ui/presentation/SpaceCard';
 import { Temperature } from '~ui/presentation/Temperature';
 import { TrendLine } from '~ui/presentation/TrendLine';
 
@@ -24,27 +21,15 @@ export const SpaceRow = memo(function SpaceRow({ spaceId }: { spaceId: string })
   if (!space) return null;
 
   return (
-    <Card onPress={() => navigation.navigate('SpaceDetail', { spaceId })} style={styles.card}>
-      <View style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
-          {space.name}
-        </AppText>
-        <SpaceStatus space={space} isLive={isLive} />
-      </View>
+    <SpaceCard
+      name={space.name}
+      status={<SpaceStatus space={space} isLive={isLive} />}
+      onPress={() => navigation.navigate('SpaceDetail', { spaceId })}
+    >
       {trendWidth >= MIN_TREND_WIDTH && (
         <TrendLine values={space.tempTrend} width={trendWidth} height={30} muted={!isLive} />
       )}
       <Temperature valueC={getMetricValue(space, 'tempC')} color={isLive ? 'text' : 'muted'} />
-    </Card>
+    </SpaceCard>
   );
-});
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  text: { flex: 1, gap: spacing.xs },
 });

@@ -9,7 +9,6 @@ export default defineConfig(
   tseslint.configs.strictTypeChecked,
   importPlugin.flatConfigs.typescript,
   {
-    plugins: { import: importPlugin },
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
     },

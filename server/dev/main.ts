@@ -16,6 +16,7 @@ import { createPanelApp } from './panel/createPanelApp.js';
 import { seedAdministrator } from './seed/seedAdministrator.js';
 import { seedAutomation } from './seed/seedAutomation.js';
 import { seedDemoHistory, seedDemoSite } from './seed/seedDemoSite.js';
+import { seedFeedback } from './seed/seedFeedback.js';
 import { seedEmptySite, seedLabSite } from './seed/seedLabSites.js';
 import { createDailyCycle } from './simulator/dailyCycle.js';
 import { createHubSimulator } from './simulator/hubSimulator.js';
@@ -71,6 +72,8 @@ const office = createSimulatedOffice(
 );
 const simulator = createHubSimulator(`mqtt://127.0.0.1:${server.mqttPort}`, office);
 await simulator.connect();
+
+if (isEmptyDatabase) await seedFeedback(context);
 
 const panelApp = createPanelApp(simulator, sink.receivedMail, context.logger);
 const panel = await startListener(createHttpServer(panelApp), Number(DEV_PORT), '127.0.0.1');

@@ -34,6 +34,10 @@ CREATE TABLE `users` (
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
 CREATE UNIQUE INDEX `users_pushToken_unique` ON `users` (`pushToken`);--> statement-breakpoint
 CREATE INDEX `users_site_role` ON `users` (`siteId`,`role`);--> statement-breakpoint
+CREATE TABLE `active_alerts` (
+	`subjectId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `commands` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -130,6 +134,7 @@ CREATE TABLE `feedback_submissions` (
 	`draftId` text PRIMARY KEY NOT NULL,
 	`feedbackId` text NOT NULL,
 	`kind` text NOT NULL,
+	`runningMode` text,
 	`at` integer NOT NULL,
 	FOREIGN KEY (`feedbackId`) REFERENCES `feedback`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -156,15 +161,17 @@ CREATE TABLE `suggestions` (
 	`current` text NOT NULL,
 	`proposed` text NOT NULL,
 	`status` text NOT NULL,
+	`isOutdated` integer DEFAULT false NOT NULL,
 	`commandId` text,
 	`appliedAt` integer,
 	FOREIGN KEY (`feedbackId`) REFERENCES `feedback`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`unitId`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `suggestions_feedbackId_unique` ON `suggestions` (`feedbackId`);--> statement-breakpoint
 CREATE UNIQUE INDEX `suggestions_commandId_unique` ON `suggestions` (`commandId`);--> statement-breakpoint
+CREATE INDEX `suggestions_feedback` ON `suggestions` (`feedbackId`);--> statement-breakpoint
 CREATE INDEX `suggestions_unit` ON `suggestions` (`unitId`);--> statement-breakpoint
+CREATE INDEX `suggestions_applied` ON `suggestions` (`appliedAt`);--> statement-breakpoint
 CREATE TABLE `unread_feedback` (
 	`userId` text NOT NULL,
 	`feedbackId` text NOT NULL,

@@ -12,6 +12,7 @@ import { createApiRouter } from './http/route.js';
 import { createAuthRoutes } from './modules/auth/routes.js';
 import { createAutomationRoutes } from './modules/automation/routes.js';
 import { createCommandRoutes } from './modules/commands/routes.js';
+import { createFeedbackRoutes } from './modules/feedback/routes.js';
 import { createSiteRoutes } from './modules/sites/routes.js';
 import { ProblemError } from './problem.js';
 
@@ -26,6 +27,7 @@ export function createApp(
     ...createAuthRoutes(services),
     ...createSiteRoutes(services),
     ...createCommandRoutes(services),
+    ...createFeedbackRoutes(services),
     ...createAutomationRoutes(services),
   ];
 

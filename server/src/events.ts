@@ -9,7 +9,7 @@ import type { ReadingEvent } from './modules/readings/schemas.js';
 export interface Events {
   latestReadingChanged: { siteId: string; reading: ReadingEvent };
   /** The device's status or fault code changed. */
-  deviceChanged: { device: Device; previous: Device };
+  deviceChanged: { device: Device };
   unitChanged: { siteId: string; unit: AcUnit };
   commandIssued: {
     hubId: string;

@@ -5,6 +5,7 @@ export function getDataPaths(dataDirectory: string) {
   return {
     databaseFile: join(dataDirectory, 'mildair.db'),
     attachmentDirectory: join(dataDirectory, 'attachments'),
+    uploadDirectory: join(dataDirectory, 'uploads'),
     backupDirectory: join(dataDirectory, 'backups'),
   };
 }

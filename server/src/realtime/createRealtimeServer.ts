@@ -7,6 +7,8 @@ import type { Context } from '../context.js';
 import type { Services } from '../createServices.js';
 import { toProblem } from '../http/problemResponse.js';
 import type { Session } from '../modules/auth/sessionService.js';
+import { feedbackDraftSchema, type FeedbackSendResult } from '../modules/feedback/schemas.js';
+import { parseInput } from '../validation.js';
 import { forwardEvents } from './forwardEvents.js';
 import { getManagerRoom, getSessionRoom, getSiteRoom, getUserRoom } from './rooms.js';
 import type { ClientEvents, ServerEvents } from './schemas.js';
@@ -24,10 +26,28 @@ export function createRealtimeServer(context: Context, services: Services) {
   const authenticateSocket = (socket: ClientSocket): Session =>
     services.sessions.authenticateToken(socket.handshake.auth.token);
 
+  async function sendFeedback(socket: ClientSocket, draft: unknown): Promise<FeedbackSendResult> {
+    try {
+      const { user } = authenticateSocket(socket);
+      return {
+        feedback: await services.feedback.sendFeedback(
+          user,
+          parseInput(feedbackDraftSchema, draft)
+        ),
+      };
+    } catch (error) {
+      return { problem: toProblem(error, context.logger) };
+    }
+  }
+
   function registerSocket(socket: ClientSocket, { user, tokenHash }: Session): void {
     const userRoom = getUserRoom(user.id);
     void socket.join([getSiteRoom(user.siteId), userRoom, getSessionRoom(tokenHash)]);
     if (user.role === 'manager') void socket.join(getManagerRoom(user.siteId));
+
+    socket.on('feedback:send', (draft, acknowledge) => {
+      if (typeof acknowledge === 'function') void sendFeedback(socket, draft).then(acknowledge);
+    });
 
     services.notifications.setUserConnected(user.id, true);
     socket.on('disconnect', () => {

@@ -2,28 +2,23 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { SECOND_MS } from '../../src/durations.js';
-import { FAN_SPEEDS, MODES, pickSettings } from '../../src/modules/commands/unitSettings.js';
+import { pickSettings } from '../../src/modules/commands/unitSettings.js';
 import { createMessageHandler } from '../../src/mqtt/messageHandler.js';
 import { createHubTopics } from '../../src/mqtt/protocol.js';
+import { unitSettings } from '../support/arbitraries.js';
 import { createOffice } from '../support/factories.js';
 import { COOLING } from '../support/liveOffice.js';
 import { startTestServer } from '../support/testServer.js';
 
-const settings = fc.record({
-  power: fc.boolean(),
-  mode: fc.constantFrom(...MODES),
-  setpointC: fc.integer({ min: 36, max: 60 }).map(halfDegrees => halfDegrees / 2),
-  fan: fc.constantFrom(...FAN_SPEEDS),
-});
 const createStep = (type, fields = {}) => fc.record({ type: fc.constant(type), ...fields });
 const steps = fc.array(
   fc.oneof(
-    { weight: 4, arbitrary: createStep('command', { settings }) },
+    { weight: 4, arbitrary: createStep('command', { settings: unitSettings }) },
     {
       weight: 4,
       arbitrary: createStep('ack', { index: fc.nat(3), result: fc.constantFrom('ok', 'rejected') }),
     },
-    { weight: 2, arbitrary: createStep('report', { settings }) },
+    { weight: 2, arbitrary: createStep('report', { settings: unitSettings }) },
     { weight: 3, arbitrary: createStep('wait', { seconds: fc.nat(20) }) },
     { weight: 1, arbitrary: createStep('restart') }
   ),

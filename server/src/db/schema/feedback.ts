@@ -8,7 +8,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import type { UnitSettings } from '../../modules/commands/unitSettings.js';
+import { MODES, type UnitSettings } from '../../modules/commands/unitSettings.js';
 import {
   FEEDBACK_KINDS,
   FEEDBACK_STATES,
@@ -64,6 +64,8 @@ export const feedbackSubmissions = sqliteTable(
     draftId: text().primaryKey(),
     feedbackId: referenceFeedback(),
     kind: text({ enum: FEEDBACK_KINDS }).notNull(),
+    /** The mode of the space's first running unit; null when all were off. */
+    runningMode: text({ enum: MODES }),
     at: integer().notNull(),
   },
   table => [index('feedback_submissions_feedback').on(table.feedbackId)]
@@ -102,18 +104,24 @@ export const suggestions = sqliteTable(
   'suggestions',
   {
     id: text().primaryKey(),
-    feedbackId: referenceFeedback().unique(),
+    feedbackId: referenceFeedback(),
     unitId: text()
       .notNull()
       .references(() => units.id, { onDelete: 'cascade' }),
     current: text({ mode: 'json' }).$type<UnitSettings>().notNull(),
     proposed: text({ mode: 'json' }).$type<UnitSettings>().notNull(),
     status: text({ enum: SUGGESTION_STATUSES }).notNull(),
-    /** The command sent by Apply, until it fails. */
+    /** An outdated row stays, so that applying it gets 409 instead of 404. */
+    isOutdated: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The command sent by Apply, while it is pending. */
     commandId: text().unique(),
     appliedAt: integer(),
   },
-  table => [index('suggestions_unit').on(table.unitId)]
+  table => [
+    index('suggestions_feedback').on(table.feedbackId),
+    index('suggestions_unit').on(table.unitId),
+    index('suggestions_applied').on(table.appliedAt),
+  ]
 );
 
 export type FeedbackRow = typeof feedback.$inferSelect;

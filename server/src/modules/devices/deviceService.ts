@@ -38,7 +38,7 @@ export function createDeviceService({ db, clock, events, scheduler, runTransacti
     updateRow.run(Number(isOnline), Number(isInFault), faultCode, lastSeen, valuesJson, id);
 
     if (getDeviceStatus(before) !== getDeviceStatus(after) || before.faultCode !== faultCode) {
-      events.publish('deviceChanged', { device: toDevice(after), previous: toDevice(before) });
+      events.publish('deviceChanged', { device: toDevice(after) });
     }
   }
 

@@ -13,6 +13,12 @@ export const FEEDBACK_KINDS = ['hot', 'cold', 'stuffy'] as const;
 export const FEEDBACK_STATES = ['open', 'suggested', 'resolved', 'dismissed'] as const;
 export const SUGGESTION_STATUSES = ['new', 'applied', 'dismissed'] as const;
 
+/** Multipart encoding turns each line feed into CRLF, which must not count against the limit. */
+const userTextSchema = z
+  .string()
+  .trim()
+  .overwrite(text => text.replaceAll('\r\n', '\n'));
+
 const feedbackKindSchema = z.enum(FEEDBACK_KINDS).meta({ id: 'FeedbackKind' });
 
 const suggestionSchema = z
@@ -69,7 +75,7 @@ export const feedbackDraftSchema = z
     id: z.uuid().optional().describe("The draft's id; makes a retry idempotent"),
     spaceId: idSchema,
     kind: feedbackKindSchema,
-    comment: z.string().trim().max(MAX_COMMENT_LENGTH).optional(),
+    comment: userTextSchema.max(MAX_COMMENT_LENGTH).optional(),
   })
   .meta({ id: 'FeedbackDraft' });
 export type FeedbackDraft = z.infer<typeof feedbackDraftSchema>;
@@ -81,9 +87,14 @@ export type FeedbackSendResult = z.infer<typeof feedbackSendResultSchema>;
 
 export const feedbackQuerySchema = z.object({
   state: z.enum(FEEDBACK_STATES).optional().describe('`open` includes `suggested`'),
-  cursor: z.string().max(100).optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}_[\w-]{1,64}$/)
+    .optional(),
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
+
+export type FeedbackQuery = z.infer<typeof feedbackQuerySchema>;
 
 export const feedbackPageSchema = z
   .object({
@@ -111,6 +122,7 @@ export type Message = z.infer<typeof messageSchema>;
 export const messageDraftSchema = z
   .strictObject({
     id: z.uuid().optional().describe('Makes a retry idempotent'),
-    body: z.string().trim().min(1).max(MAX_MESSAGE_LENGTH),
+    body: userTextSchema.min(1).max(MAX_MESSAGE_LENGTH),
   })
   .meta({ id: 'MessageDraft' });
+export type MessageDraft = z.infer<typeof messageDraftSchema>;

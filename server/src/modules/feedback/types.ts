@@ -11,8 +11,7 @@ export type WithheldCause =
   | 'at_minimum_setpoint'
   | 'at_maximum_setpoint'
   | 'hot_outdoors'
-  | 'fan_already_high'
-  | 'fan_already_low';
+  | 'fan_already_high';
 
 /** Stored as data, so that each reader gets it in their own language. */
 export type AssistantMessage =

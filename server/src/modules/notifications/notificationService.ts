@@ -14,8 +14,18 @@ import {
   type NotificationKind,
 } from './schemas.js';
 
-interface NotificationContent extends Pick<Notification, 'kind' | 'target'> {
+const MAX_BODY_LENGTH = 300;
+
+export interface NotificationContent extends Pick<Notification, 'kind' | 'target'> {
   createText(locale: Locale): Pick<Notification, 'title' | 'body'>;
+}
+
+/** APNs and FCM refuse payloads over 4 KB. */
+function truncateBody(body: string): string {
+  const codePoints = Array.from(body);
+  return codePoints.length > MAX_BODY_LENGTH
+    ? `${codePoints.slice(0, MAX_BODY_LENGTH).join('')}…`
+    : body;
 }
 
 function isKindEnabled(user: UserRow, kind: NotificationKind): boolean {
@@ -38,7 +48,8 @@ export function createNotificationService(context: Context, profiles: ProfileSer
     const { kind, target } = content;
     const pushes: Push[] = [];
     for (const user of recipients.filter(recipient => isKindEnabled(recipient, kind))) {
-      const notification = { id: generateId(), kind, target, ...content.createText(user.locale) };
+      const { title, body } = content.createText(user.locale);
+      const notification = { id: generateId(), kind, target, title, body: truncateBody(body) };
       if (connectedUserIds.has(user.id)) {
         events.publish('notificationCreated', { userId: user.id, notification });
       } else if (user.pushToken && user.pushPlatform) {

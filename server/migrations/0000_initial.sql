@@ -34,6 +34,19 @@ CREATE TABLE `users` (
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
 CREATE UNIQUE INDEX `users_pushToken_unique` ON `users` (`pushToken`);--> statement-breakpoint
 CREATE INDEX `users_site_role` ON `users` (`siteId`,`role`);--> statement-breakpoint
+CREATE TABLE `administrator_sessions` (
+	`tokenHash` text PRIMARY KEY NOT NULL,
+	`administratorId` text NOT NULL,
+	`expiresAt` integer NOT NULL,
+	FOREIGN KEY (`administratorId`) REFERENCES `administrators`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `administrators` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `administrators_email_unique` ON `administrators` (`email`);--> statement-breakpoint
 CREATE TABLE `active_alerts` (
 	`subjectId` text PRIMARY KEY NOT NULL
 );

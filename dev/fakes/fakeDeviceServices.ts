@@ -1,5 +1,15 @@
 import type { DeviceServices } from '~common/services/deviceServices';
 
+import { createFakeAttachmentFiles, createFakePicker } from './fakeAttachments';
+import { createFakeNotificationPresenter, createFakePush } from './fakeNotifications';
+import { createFakePermissions } from './fakePermissions';
+
 export function createFakeDeviceServices() {
-  return {} satisfies DeviceServices;
+  return {
+    permissions: createFakePermissions(),
+    push: createFakePush(),
+    notificationPresenter: createFakeNotificationPresenter(),
+    picker: createFakePicker(),
+    attachmentFiles: createFakeAttachmentFiles(),
+  } satisfies DeviceServices;
 }

@@ -1,0 +1,16 @@
+import { call } from 'typed-redux-saga';
+
+export type DeviceResult<Value> = { ok: true; value: Value } | { ok: false };
+
+/** Calls a device service. A rejection becomes a result, since an uncaught one ends every saga. */
+export function* callDevice<Value>(
+  operationName: string,
+  operation: () => Promise<Value>
+): Generator<unknown, DeviceResult<Value>> {
+  try {
+    return { ok: true, value: (yield* call(operation)) as Value };
+  } catch (error) {
+    console.warn(`${operationName} failed`, error);
+    return { ok: false };
+  }
+}

@@ -22,19 +22,20 @@ async function createDevEnvironment() {
     ...deviceStandIns.services,
     ...simulateNoNetwork(realServices, noNetwork),
   };
-  return { apiUrl, services, noNetwork, deviceMenuRows: deviceStandIns.menuRows };
+  return { apiUrl, services, noNetwork, deviceStandIns };
 }
 
 const devEnvironment = createDevEnvironment();
 
 function DevApp() {
-  const { apiUrl, services, noNetwork, deviceMenuRows } = use(devEnvironment);
+  const { apiUrl, services, noNetwork, deviceStandIns } = use(devEnvironment);
   return (
     <>
       <App services={services} />
+      {deviceStandIns.overlay}
       <DevMenu apiUrl={apiUrl}>
         <DevSwitchRow title="Simulate no network" setting={noNetwork} />
-        {deviceMenuRows}
+        {deviceStandIns.menuRows}
       </DevMenu>
     </>
   );

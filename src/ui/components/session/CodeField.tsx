@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { radius, spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { CODE_LENGTH } from '~features/Session/signInSchemas';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 import { Row } from '~ui/layouts/Row';
 import { AppText } from '~ui/presentation/AppText';
 
@@ -21,6 +22,7 @@ interface CodeFieldProps {
 export function CodeField({ label, value, error, onChangeText }: CodeFieldProps) {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   function getBorderColor(index: number) {
     if (isFocused && index === value.length) return colors.primary;
@@ -63,7 +65,7 @@ export function CodeField({ label, value, error, onChangeText }: CodeFieldProps)
         />
       </View>
       {error && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="poor">
+        <AppText role="alert" variant="secondary" color="poor">
           {error}
         </AppText>
       )}

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatTimestamp } from '~common/format/times';
@@ -8,6 +7,7 @@ import { getTintColor } from '~common/theme/colorMixing';
 import { radius, spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { selectSiteUpdatedAtMs } from '~features/Site/siteSelectors';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { useNow } from '~ui/hooks/useNow';
 import { useTimeLocale } from '~ui/hooks/useTimeLocale';
@@ -26,10 +26,7 @@ export function OfflineBanner() {
   const timeLocale = useTimeLocale();
   const updatedAtMs = useAppSelector(selectSiteUpdatedAtMs);
   const title = t('shell.offline.title');
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Row

@@ -72,6 +72,8 @@ const office = createSimulatedOffice(
 );
 const simulator = createHubSimulator(`mqtt://127.0.0.1:${server.mqttPort}`, office);
 await simulator.connect();
+// The first poll is a minute away; the demo space should already be adjusting when it is opened.
+services.automation.autoMode.evaluateSpaces();
 
 if (isEmptyDatabase) await seedFeedback(context);
 

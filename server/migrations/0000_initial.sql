@@ -51,6 +51,69 @@ CREATE TABLE `active_alerts` (
 	`subjectId` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `controller_states` (
+	`unitId` text NOT NULL,
+	`mode` text NOT NULL,
+	`sensorBiasC` real NOT NULL,
+	`saturationCount` integer NOT NULL,
+	`presetC` real NOT NULL,
+	`evaluatedAt` integer NOT NULL,
+	PRIMARY KEY(`unitId`, `mode`),
+	FOREIGN KEY (`unitId`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `holidays` (
+	`id` text PRIMARY KEY NOT NULL,
+	`siteId` text NOT NULL,
+	`date` text NOT NULL,
+	`name` text NOT NULL,
+	FOREIGN KEY (`siteId`) REFERENCES `sites`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `holidays_site_date` ON `holidays` (`siteId`,`date`);--> statement-breakpoint
+CREATE TABLE `schedule_runs` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`siteId` text NOT NULL,
+	`scheduleName` text NOT NULL,
+	`action` text NOT NULL,
+	`presetId` text,
+	`scheduledAt` integer NOT NULL,
+	`loggedAt` integer NOT NULL,
+	`status` text NOT NULL,
+	`unitCount` integer DEFAULT 0 NOT NULL,
+	`confirmedCount` integer DEFAULT 0 NOT NULL,
+	`queuedUnitIds` text DEFAULT '[]' NOT NULL,
+	`commandIds` text DEFAULT '[]' NOT NULL,
+	FOREIGN KEY (`siteId`) REFERENCES `sites`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`presetId`) REFERENCES `presets`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `schedule_runs_site` ON `schedule_runs` (`siteId`,`scheduledAt`);--> statement-breakpoint
+CREATE INDEX `schedule_runs_status` ON `schedule_runs` (`status`);--> statement-breakpoint
+CREATE TABLE `schedule_spaces` (
+	`scheduleId` text NOT NULL,
+	`spaceId` text NOT NULL,
+	PRIMARY KEY(`scheduleId`, `spaceId`),
+	FOREIGN KEY (`scheduleId`) REFERENCES `schedules`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`spaceId`) REFERENCES `spaces`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `schedules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`siteId` text NOT NULL,
+	`name` text NOT NULL,
+	`weekdays` text NOT NULL,
+	`localTime` text NOT NULL,
+	`action` text NOT NULL,
+	`presetId` text,
+	`isSiteWide` integer NOT NULL,
+	`isEnabled` integer NOT NULL,
+	`processedUntil` integer NOT NULL,
+	FOREIGN KEY (`siteId`) REFERENCES `sites`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`presetId`) REFERENCES `presets`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `schedules_site` ON `schedules` (`siteId`);--> statement-breakpoint
 CREATE TABLE `commands` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context.js';
 import type { CoreServices } from '../../createCoreServices.js';
@@ -117,6 +117,20 @@ export function createFeedbackService(context: Context, dependencies: Dependenci
     return thread.id;
   }
 
+  /** Deletes the files once the surrounding transaction, if any, commits. */
+  function removeAttachments(threadFilter: SQL): void {
+    const hasAttachment = and(threadFilter, isNotNull(feedback.attachment));
+    const rows = db
+      .select({ attachment: feedback.attachment })
+      .from(feedback)
+      .where(hasAttachment)
+      .all();
+    db.update(feedback).set({ attachment: null }).where(hasAttachment).run();
+    runAfterCommit(() => {
+      for (const { attachment } of rows) if (attachment) attachments.deleteAttachment(attachment);
+    });
+  }
+
   return {
     async sendFeedback(
       { id: userId, email }: ActiveUser,
@@ -144,18 +158,13 @@ export function createFeedbackService(context: Context, dependencies: Dependenci
       }
     },
 
-    /** Deletes the files once the surrounding transaction, if any, commits. */
     eraseAttachments(userId: string): void {
-      const hasAttachment = and(eq(feedback.authorId, userId), isNotNull(feedback.attachment));
-      const rows = db
-        .select({ attachment: feedback.attachment })
-        .from(feedback)
-        .where(hasAttachment)
-        .all();
-      db.update(feedback).set({ attachment: null }).where(hasAttachment).run();
-      runAfterCommit(() => {
-        for (const { attachment } of rows) if (attachment) attachments.deleteAttachment(attachment);
-      });
+      removeAttachments(eq(feedback.authorId, userId));
+    },
+
+    deleteSpaceThreads(spaceId: string): void {
+      removeAttachments(eq(feedback.spaceId, spaceId));
+      db.delete(feedback).where(eq(feedback.spaceId, spaceId)).run();
     },
   };
 }

@@ -1,5 +1,11 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { combineReducers } from '@reduxjs/toolkit';
 
-const commandsSlice = createSlice({ name: 'commands', initialState: {}, reducers: {} });
+import { changeLogReducer } from './changeLogSlice';
+import { requestsReducer } from './requestsSlice';
 
-export const commandsReducer = commandsSlice.reducer;
+export const commandsReducer = combineReducers({
+  requests: requestsReducer,
+  changeLogs: changeLogReducer,
+});
+
+export type CommandsState = ReturnType<typeof commandsReducer>;

@@ -5,6 +5,7 @@ import { createApp } from './createApp.js';
 import { createServices, startServices } from './createServices.js';
 import { prepareDatabase } from './db/prepareDatabase.js';
 import { createHttpListener, createMqttListener, startListener } from './listeners.js';
+import { createMetrics } from './metrics.js';
 import { createHubEndpoint } from './mqtt/createHubEndpoint.js';
 import { createRealtimeServer } from './realtime/createRealtimeServer.js';
 
@@ -20,7 +21,9 @@ export async function createServer({ middleware = [], ...adapters }: ServerOptio
   const services = createServices(context);
   const realtime = createRealtimeServer(context, services);
   const hubEndpoint = createHubEndpoint(context, services);
-  const httpServer = createHttpListener(config, createApp(context, services, middleware));
+  const metrics = createMetrics(context, realtime.countSockets);
+  const app = createApp(context, services, [metrics.measureRequest, ...middleware]);
+  const httpServer = createHttpListener(config, app);
   const mqttServer = createMqttListener(config, hubEndpoint.handleConnection);
 
   async function start() {
@@ -29,17 +32,27 @@ export async function createServer({ middleware = [], ...adapters }: ServerOptio
     // Binding first keeps a second instance, started by mistake, from touching the first one's state.
     const httpListener = await startListener(httpServer, config.port, config.host);
     const mqttListener = await startListener(mqttServer, config.mqttPort, config.mqttHost);
+    const metricsListener = await metrics.start();
     startServices(services);
 
     async function stop(): Promise<void> {
       context.scheduler.stop();
-      const listenersClosed = Promise.all([httpListener.close(), mqttListener.close()]);
+      const listenersClosed = Promise.all([
+        httpListener.close(),
+        mqttListener.close(),
+        metricsListener?.close(),
+      ]);
       realtime.stop();
       await hubEndpoint.stop();
       await listenersClosed;
       context.db.$client.close();
     }
-    return { port: httpListener.port, mqttPort: mqttListener.port, stop };
+    return {
+      port: httpListener.port,
+      mqttPort: mqttListener.port,
+      metricsPort: metricsListener?.port,
+      stop,
+    };
   }
 
   return { context, services, start };

@@ -9,9 +9,9 @@ process.umask(0o077);
 try {
   const adapters = createAdapters(parseConfig(process.env));
   const server = await createServer(adapters);
-  const { port, mqttPort, stop } = await server.start();
+  const { stop, ...ports } = await server.start();
   stopOnSignal(stop);
-  adapters.logger.info({ port, mqttPort }, 'server started');
+  adapters.logger.info(ports, 'server started');
 } catch (error) {
   console.error((error as Error).message);
   process.exit(1);

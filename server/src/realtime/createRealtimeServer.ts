@@ -10,6 +10,7 @@ import type { Session } from '../modules/auth/sessionService.js';
 import { feedbackDraftSchema, type FeedbackSendResult } from '../modules/feedback/schemas.js';
 import { parseInput } from '../validation.js';
 import { forwardEvents } from './forwardEvents.js';
+import { limitBacklog } from './limitBacklog.js';
 import { getManagerRoom, getSessionRoom, getSiteRoom, getUserRoom } from './rooms.js';
 import type { ClientEvents, ServerEvents } from './schemas.js';
 
@@ -74,6 +75,7 @@ export function createRealtimeServer(context: Context, services: Services) {
       io.on('connection', socket => {
         const session = sessionBySocket.get(socket);
         if (session) registerSocket(socket, session);
+        limitBacklog(socket.conn);
       });
       forwardEvents(context.events, io);
     },

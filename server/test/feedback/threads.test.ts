@@ -82,9 +82,8 @@ describe("another occupant's thread", () => {
   ])('answers 404 to %s /feedback/:id%s', async (method, suffix) => {
     const { uploadAttachment, createColleagueClient } = await startFeedbackOffice();
     const { id } = (await uploadAttachment(Buffer.from('notes'), 'notes.txt')).body;
-    const response = await createColleagueClient()
-      [method](`/feedback/${id}${suffix}`)
-      .send({ body: 'Hello' });
+    const client = createColleagueClient();
+    const response = await client[method](`/feedback/${id}${suffix}`).send({ body: 'Hello' });
     expect(response.status).toBe(404);
   });
 

@@ -47,8 +47,8 @@ export async function startTestServer({ variables = {}, ...adapterOverrides } = 
     /** Starts on the same ports and data as before. */
     async start() {
       const { context, services, start } = await createServer(adapters);
-      const { port, mqttPort, stop } = await start();
-      Object.assign(config, { port, mqttPort });
+      const { port, mqttPort, metricsPort, stop } = await start();
+      Object.assign(config, { port, mqttPort, metricsPort });
       Object.assign(server, {
         context,
         services,

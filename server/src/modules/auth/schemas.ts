@@ -44,7 +44,7 @@ export const profileUpdateSchema = z
   })
   .refine(({ pushToken, pushPlatform }) => !pushToken || pushPlatform !== undefined, {
     path: ['pushPlatform'],
-    message: 'is required with pushToken',
+    error: 'is required with pushToken',
   })
   .meta({ id: 'UserUpdate' });
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;

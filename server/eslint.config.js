@@ -36,5 +36,9 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['test/**', '*.js'], extends: [tseslint.configs.disableTypeChecked] }
+  { files: ['test/**', '**/*.js'], extends: [tseslint.configs.disableTypeChecked] },
+  {
+    files: ['public/**'],
+    languageOptions: { globals: { document: 'readonly', navigator: 'readonly' } },
+  }
 );

@@ -19,8 +19,8 @@ const MAX_CONNECTIONS_PER_HUB = 32;
 const CONNACK_CODES = { identifierRejected: 2, serverUnavailable: 3, badCredentials: 4 };
 
 function createConnectError(returnCode: number, message: string): AuthenticateError {
-  // aedes types the codes as a const enum, which cannot be imported under verbatimModuleSyntax.
-  return Object.assign(new Error(message), { returnCode }) as AuthenticateError;
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-enum-assignment -- aedes declares the enum but has no runtime export of it
+  return Object.assign(new Error(message), { returnCode });
 }
 
 /** The MQTT 3.1.1 endpoint. The caller owns the TCP or TLS listener. */

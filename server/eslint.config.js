@@ -36,9 +36,5 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['test/**', '**/*.js'], extends: [tseslint.configs.disableTypeChecked] },
-  {
-    files: ['public/**'],
-    languageOptions: { globals: { document: 'readonly', navigator: 'readonly' } },
-  }
+  { files: ['test/**', '**/*.js'], extends: [tseslint.configs.disableTypeChecked] }
 );

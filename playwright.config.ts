@@ -4,6 +4,7 @@ import { findChromium } from './e2e/support/findChromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'e2e/screenshots/**',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs a browser and a server.

@@ -7,7 +7,7 @@ import { AUTO_MODE_SPACE_ID, DEMO_SITE } from '../demoOffice.js';
 
 /** Part of the bias is already learned, so the first evaluation changes the setpoint. */
 function seedControllerStates({ db }: Context, { units }: Services): void {
-  const state = { sensorBiasC: -0.9, saturationCount: 0, presetC: 24, evaluatedAt: 0 };
+  const state = { sensorBiasC: -1.2, saturationCount: 0, presetC: 24, evaluatedAt: 0 };
   for (const { id: unitId } of units.listSpaceUnits(AUTO_MODE_SPACE_ID)) {
     db.insert(controllerStates)
       .values({ ...state, unitId, mode: 'cool' })

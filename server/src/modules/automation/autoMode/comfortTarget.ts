@@ -1,4 +1,4 @@
-import { MAX_SETPOINT_C, MIN_SETPOINT_C, roundSetpoint } from '../../commands/unitSettings.js';
+import { MAX_SETPOINT_C, MIN_SETPOINT_C } from '../../commands/unitSettings.js';
 import type { AutoModeReason, ControlledMode } from '../schemas.js';
 import { clamp, clampMagnitude } from './clamp.js';
 import type { Preference } from './preference.js';
@@ -7,7 +7,7 @@ import { MAX_PRESET_OFFSET_C } from './setpointLimits.js';
 const REFERENCE_HUMIDITY_PCT: Record<ControlledMode, number> = { cool: 50, heat: 30 };
 const OFFSET_PER_HUMIDITY_PCT_C = -0.025;
 const MAX_HUMIDITY_OFFSET_C = 0.5;
-/** A smaller offset does not show in the rounded target, so the reason omits it. */
+/** The reason names humidity from 10 percentage points off the reference. */
 const MIN_REPORTED_HUMIDITY_OFFSET_C = 0.25;
 
 /** What all units of a space share. */
@@ -40,13 +40,15 @@ function classifyHumidity(space: SpaceConditions): AutoModeReason['humidity'] {
   return offsetC < 0 ? 'humid' : 'dry';
 }
 
+const roundToTenth = (value: number) => Number(value.toFixed(1));
+
 export function explainTarget(space: SpaceConditions): AutoModeReason {
-  const targetC = roundSetpoint(getTargetC(space));
+  const targetC = roundToTenth(getTargetC(space));
   return {
     targetC,
     hotPersonCount: space.preference.hotPersonCount,
     coldPersonCount: space.preference.coldPersonCount,
     humidity: classifyHumidity(space),
-    roomOffsetC: Number((space.roomTempC - targetC).toFixed(1)),
+    roomOffsetC: roundToTenth(space.roomTempC - targetC),
   };
 }

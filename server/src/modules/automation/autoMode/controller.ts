@@ -8,7 +8,10 @@ export const EVALUATION_INTERVAL_MS = 15 * MINUTE_MS;
 /** Until then the room is still approaching the setpoint, which would be learned as bias. */
 const MIN_RUN_TIME_MS = 30 * MINUTE_MS;
 const BIAS_LEARNING_RATE = 0.1;
-const MAX_SENSOR_BIAS_C = 2;
+/** This much bias is left alone: correcting it made rooms that were already right worse. */
+const BIAS_TOLERANCE_C = 0.3;
+/** Enough for the bias alone to reach a limit, without winding up far beyond it. */
+const MAX_SENSOR_BIAS_C = 2.5;
 const ADVICE_SATURATION_COUNT = (2 * HOUR_MS) / EVALUATION_INTERVAL_MS;
 
 export interface ControllerState {
@@ -46,7 +49,8 @@ export function evaluateController(
 ): { state: ControllerState; setpointC: number } {
   const { presetC } = space;
   const sensorBiasC = learnSensorBias(previous?.sensorBiasC ?? 0, space, unit);
-  const rawSetpointC = getTargetC(space) + sensorBiasC;
+  const correctionC = sensorBiasC - clampMagnitude(sensorBiasC, BIAS_TOLERANCE_C);
+  const rawSetpointC = getTargetC(space) + correctionC;
 
   const sign = getSaturationSign(rawSetpointC, presetC, unit.setpointStepC);
   const isContinued = previous?.presetC === presetC && Math.sign(previous.saturationCount) === sign;

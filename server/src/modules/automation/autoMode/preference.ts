@@ -5,8 +5,8 @@ const VOTE_HALF_LIFE_MS = 30 * DAY_MS;
 /** Older votes weigh under a sixteenth and are not loaded. */
 export const MAX_VOTE_AGE_MS = 4 * VOTE_HALF_LIFE_MS;
 const MIN_VOTE_INTERVAL_MS = 2 * HOUR_MS;
-const OFFSET_PER_VOTE_C = 0.5;
-/** Keeps a frequent sender from moving the target by more than 1 °C. */
+const OFFSET_PER_VOTE_C = 0.3;
+/** Keeps a frequent sender from moving the target by more than 0.6 °C. */
 const MAX_PERSON_SCORE = 2;
 const MAX_PREFERENCE_OFFSET_C = 2;
 /** A person is named in the reason while their score is that of one vote within its half-life. */

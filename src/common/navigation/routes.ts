@@ -4,12 +4,15 @@ import type { FeedbackKind, Metric } from '~common/api/types';
 
 export type DeviceFilter = 'fault' | 'offline';
 
+export const THREAD_FILTERS = ['all', 'open', 'resolved', 'dismissed'] as const;
+export type ThreadFilter = (typeof THREAD_FILTERS)[number];
+
 export type RankedMetric = Extract<Metric, 'tempC' | 'humidityPct' | 'co2Ppm' | 'pm25'>;
 
 export type TabParams = {
   Dashboard: undefined;
   Spaces: { floor?: string; needsAttention?: boolean } | undefined;
-  FeedbackList: undefined;
+  FeedbackList: { filter?: ThreadFilter } | undefined;
   Control: { filter?: 'running' } | undefined;
   Settings: undefined;
 };

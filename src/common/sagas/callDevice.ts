@@ -1,12 +1,12 @@
-import { call } from 'typed-redux-saga';
+import { call, type SagaGenerator } from 'typed-redux-saga';
 
-export type DeviceResult<Value> = { ok: true; value: Value } | { ok: false };
+type DeviceResult<Value> = { ok: true; value: Value } | { ok: false };
 
 /** Calls a device service. A rejection becomes a result, since an uncaught one ends every saga. */
 export function* callDevice<Value>(
   operationName: string,
   operation: () => Promise<Value>
-): Generator<unknown, DeviceResult<Value>> {
+): SagaGenerator<DeviceResult<Value>> {
   try {
     return { ok: true, value: (yield* call(operation)) as Value };
   } catch (error) {

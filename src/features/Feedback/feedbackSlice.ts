@@ -1,24 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { combineReducers } from '@reduxjs/toolkit';
 
-import { cacheRestored, type FeedbackSummary } from '~features/Cache/cacheActions';
+import { composerReducer } from './composerSlice';
+import { conversationsReducer } from './conversationsSlice';
+import { threadsReducer } from './threadsSlice';
 
-export interface FeedbackState {
-  summary: FeedbackSummary;
-}
-
-const initialState: FeedbackState = {
-  summary: { openCount: 0, oldestOpenAt: null, unreadCount: 0 },
-};
-
-const feedbackSlice = createSlice({
-  name: 'feedback',
-  initialState,
-  reducers: {},
-  extraReducers: builder => {
-    builder.addCase(cacheRestored, (state, { payload }) => {
-      state.summary = payload.feedbackSummary;
-    });
-  },
+export const feedbackReducer = combineReducers({
+  threads: threadsReducer,
+  conversations: conversationsReducer,
+  composer: composerReducer,
 });
 
-export const feedbackReducer = feedbackSlice.reducer;
+export type FeedbackState = ReturnType<typeof feedbackReducer>;

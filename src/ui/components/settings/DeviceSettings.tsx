@@ -1,4 +1,11 @@
-/** The notification and permission groups of Settings. */
+import { NotificationSettings } from './NotificationSettings';
+import { PermissionSettings } from './PermissionSettings';
+
 export function DeviceSettings() {
-  return null;
+  return (
+    <>
+      <NotificationSettings />
+      <PermissionSettings />
+    </>
+  );
 }

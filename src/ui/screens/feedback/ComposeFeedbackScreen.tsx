@@ -1,3 +1,73 @@
-export function ComposeFeedbackScreen() {
-  return null;
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ScreenProps } from '~common/navigation/screenProps';
+import { spacing } from '~common/theme/tokens';
+import { countCharacters, MAX_COMMENT_LENGTH } from '~features/Feedback/feedbackSchemas';
+import { selectComposer } from '~features/Feedback/feedbackSelectors';
+import { AttachmentField } from '~ui/components/compose/AttachmentField';
+import { DiscardDraftButton } from '~ui/components/compose/DiscardDraftButton';
+import { KindPicker } from '~ui/components/compose/KindPicker';
+import { SendFooter } from '~ui/components/compose/SendFooter';
+import { SpaceField } from '~ui/components/compose/SpaceField';
+import { useDraftForm } from '~ui/components/compose/useDraftForm';
+import { FieldError } from '~ui/components/feedback/FieldError';
+import { useAppSelector } from '~ui/hooks/useAppSelector';
+import { DetailScreen } from '~ui/layouts/DetailScreen';
+import { ScrollContent } from '~ui/layouts/ScrollContent';
+import { AppText } from '~ui/presentation/AppText';
+import { TextField } from '~ui/presentation/TextField';
+
+export function ComposeFeedbackScreen({ navigation, route }: ScreenProps<'ComposeFeedback'>) {
+  const { t } = useTranslation();
+  const { values, errors, submitCount, setFieldValue, submitForm } = useDraftForm(route.params);
+  const isSending = useAppSelector(state => selectComposer(state).isSending);
+  const receipt = useAppSelector(state => selectComposer(state).receipt);
+  const [earlierReceipt] = useState(receipt);
+  const isSubmitted = submitCount > 0;
+
+  useEffect(() => {
+    if (receipt && receipt !== earlierReceipt) navigation.replace('FeedbackThread', receipt);
+  }, [receipt, earlierReceipt, navigation]);
+
+  return (
+    <DetailScreen
+      title={t('feedback.compose.title')}
+      onBack={navigation.goBack}
+      trailing={<DiscardDraftButton onDiscarded={navigation.goBack} />}
+      footer={<SendFooter onSend={submitForm} />}
+    >
+      <ScrollContent>
+        <SpaceField
+          value={values.spaceId}
+          onChange={spaceId => setFieldValue('spaceId', spaceId)}
+          hasError={isSubmitted && Boolean(errors.spaceId)}
+          disabled={isSending}
+        />
+        <AppText role="heading" variant="headline" style={styles.question}>
+          {t('feedback.compose.question')}
+        </AppText>
+        <KindPicker
+          value={values.kind}
+          onChange={kind => setFieldValue('kind', kind)}
+          disabled={isSending}
+        />
+        {isSubmitted && errors.kind && <FieldError message={t('feedback.compose.kindRequired')} />}
+        <TextField
+          label={t('feedback.compose.comment')}
+          placeholder={t('feedback.compose.commentPlaceholder')}
+          multiline
+          readOnly={isSending}
+          value={values.comment}
+          onChangeText={comment => setFieldValue('comment', comment)}
+          counter={`${countCharacters(values.comment)} / ${MAX_COMMENT_LENGTH}`}
+          error={errors.comment && t('feedback.tooLong', { count: MAX_COMMENT_LENGTH })}
+        />
+        <AttachmentField />
+      </ScrollContent>
+    </DetailScreen>
+  );
 }
+
+const styles = StyleSheet.create({ question: { marginTop: spacing.sm } });

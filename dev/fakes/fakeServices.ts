@@ -27,6 +27,7 @@ function createSiteApi(snapshot: SiteSnapshot) {
   });
   api.setHandler('GET /spaces', () => createSuccess(snapshot.spaces));
   api.setHandler('GET /devices', () => createSuccess(snapshot.devices));
+  api.setHandler('GET /schedules/next', () => createSuccess({ nextAction: null }));
   api.setHandler('GET /presets', () => createSuccess(snapshot.presets));
   api.setHandler('GET /feedback', () =>
     createSuccess({ items: [], nextCursor: null, openCount: 0, oldestOpenAt: null, unreadCount: 0 })

@@ -4,7 +4,9 @@ export type Schemas = components['schemas'];
 
 export type AcUnit = Schemas['AcUnit'];
 export type Attachment = Schemas['Attachment'];
+export type AutoModePause = Schemas['AutoModePause'];
 export type AutoModeReason = Schemas['AutoModeReason'];
+export type AutoModeStatus = Schemas['AutoModeStatus'];
 export type Band = Schemas['Band'];
 export type CommandLog = Schemas['CommandLog'];
 export type CommandRequest = Schemas['CommandRequest'];
@@ -31,6 +33,7 @@ export type Problem = Schemas['Problem'];
 export type Reading = Schemas['Reading'];
 export type ReadingEvent = Schemas['ReadingEvent'];
 export type Role = Schemas['Role'];
+export type ScheduledAction = Schemas['ScheduledAction'];
 export type ServerEvents = Schemas['ServerEvents'];
 export type Site = Schemas['Site'];
 export type Space = Schemas['Space'];

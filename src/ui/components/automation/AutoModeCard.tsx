@@ -1,18 +1,82 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectSpaceById } from '~features/Site/siteSelectors';
+import { getErrorMessage } from '~common/translations/getErrorMessage';
+import { selectIsOffline } from '~features/Connectivity/connectivitySlice';
+import type { StoredSpace } from '~features/Site/siteRecords';
+import { selectIsManager, selectSpaceById } from '~features/Site/siteSelectors';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
-import { Row } from '~ui/layouts/Row';
-import { Pill } from '~ui/presentation/Pill';
+import { IconCircle } from '~ui/presentation/IconCircle';
+import { ListRow } from '~ui/presentation/ListRow';
+import { Notice } from '~ui/presentation/Notice';
+import { RowGroup } from '~ui/presentation/RowGroup';
+import { Switch } from '~ui/presentation/Switch';
 
-export function AutoModeCard({ spaceId }: { spaceId: string }) {
+import { AutoModePresetRow } from './AutoModePresetRow';
+import { AutoModePresetSheet } from './AutoModePresetSheet';
+import { AutoModeStatusRows } from './AutoModeStatusRows';
+import { useAutoModeSwitch } from './useAutoModeSwitch';
+
+function ManagerCard({ space }: { space: StoredSpace }) {
   const { t } = useTranslation();
-  const isEnabled = useAppSelector(state => selectSpaceById(state, spaceId)?.autoMode);
-  if (!isEnabled) return null;
+  const isOffline = useAppSelector(selectIsOffline);
+  const control = useAutoModeSwitch(space);
+  const isDisabled = isOffline || control.isPending;
 
   return (
-    <Row>
-      <Pill icon="auto-fix" tone="primary" label={t('common.modes.auto')} />
-    </Row>
+    <>
+      <RowGroup label={t('automation.title')}>
+        <ListRow
+          leading={<IconCircle icon="auto-fix" tone={space.autoMode ? 'primary' : 'muted'} />}
+          title={t('automation.switch.title')}
+          subtitle={t(isOffline ? 'automation.switch.offline' : 'automation.switch.description')}
+          control={
+            <Switch
+              label={t('automation.title')}
+              value={control.isEnabled}
+              onValueChange={control.setEnabled}
+              pending={control.isPending}
+              disabled={isDisabled}
+            />
+          }
+        />
+        {space.autoMode && <AutoModeStatusRows space={space} />}
+        {space.autoMode && (
+          <AutoModePresetRow
+            presetId={space.presetId}
+            onPress={isDisabled ? undefined : control.openPicker}
+          />
+        )}
+      </RowGroup>
+      {control.errorCode && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="poor"
+          title={t('automation.switch.failed')}
+          message={getErrorMessage(t, control.errorCode)}
+        />
+      )}
+      <AutoModePresetSheet
+        visible={control.isPickerOpen && !isOffline}
+        selectedId={space.presetId}
+        onSelect={control.selectPreset}
+        onDismiss={control.closePicker}
+      />
+    </>
+  );
+}
+
+/** Managers switch auto mode here. Occupants see what it is doing while it is on. */
+export function AutoModeCard({ spaceId }: { spaceId: string }) {
+  const { t } = useTranslation();
+  const isManager = useAppSelector(selectIsManager);
+  const space = useAppSelector(state => selectSpaceById(state, spaceId));
+
+  if (!space || (!space.autoMode && space.unitIds.length === 0)) return null;
+  if (isManager) return <ManagerCard space={space} />;
+  if (!space.autoMode) return null;
+  return (
+    <RowGroup label={t('automation.title')}>
+      <AutoModeStatusRows space={space} />
+    </RowGroup>
   );
 }

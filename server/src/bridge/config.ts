@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 
 import { parseDocument } from 'yaml';
@@ -108,6 +108,11 @@ function readTextFile(key: string, filePath: string): string {
 }
 
 function readYamlFile(filePath: string): unknown {
+  if (!existsSync(filePath)) {
+    throw new Error(
+      `${resolve(filePath)} does not exist. Download it from the hub's console page.`
+    );
+  }
   // Without `stringKeys`, an unquoted id such as 0123 would lose its leading zero.
   const document = parseDocument(readTextFile('--config', filePath), { stringKeys: true });
   const [syntaxError] = document.errors;

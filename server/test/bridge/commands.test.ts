@@ -151,6 +151,19 @@ describe('commands to a slow unit', () => {
     expect(homeAssistant.serviceCalls.map(call => call.hvac_mode)).toEqual(['off', 'cool']);
   });
 
+  it('does not refuse a setpoint over a fan speed inherited from a pending command', async () => {
+    const office = await startBridgedOffice({ climate: createBasicEntity('off') });
+    office.homeAssistant.isSlow = true;
+    await office.sendCommand(POWER_ON);
+    await office.sendCommand({ action: 'set', setpointC: 22 });
+    // Commands arrive in order, so this log line shows that the second is queued.
+    issueRawCommand(office, { expiresAt: 0 });
+    await office.bridge.waitForLog('expired command dropped');
+    office.homeAssistant.isSlow = false;
+    office.homeAssistant.applyHeldEffects();
+    expect(await office.waitForOutcome()).toMatchObject({ state: 'confirmed', setpointC: 22 });
+  });
+
   it('runs a retry although the first command was never confirmed', async () => {
     const { clock, homeAssistant, runCommand } = await startSlowCommand();
     clock.advanceBy(16 * SECOND_MS);

@@ -6,6 +6,7 @@ import type { Climate } from './climate.js';
 import {
   type ClimateService,
   planCommand,
+  type PlanInput,
   REJECTION_CODES,
   type ServiceCall,
 } from './commandPlan.js';
@@ -14,8 +15,10 @@ export type Outcome = { result: 'ok' } | { result: 'rejected'; errorCode: string
 
 const UNIT_UNAVAILABLE = 'unit_unavailable';
 
+export type QueuedCommand = CommandMessage & Pick<PlanInput, 'inherited'>;
+
 interface ExecutionOptions {
-  command: CommandMessage;
+  command: QueuedCommand;
   entityId: string;
   previous: Partial<UnitSettings>;
   onCallSettled: () => void;
@@ -26,7 +29,7 @@ export function createCommandExecution(
   { clock, logger, sessions }: BridgeContext,
   { command, entityId, previous, onCallSettled }: ExecutionOptions
 ) {
-  const { commandId, state: target } = command;
+  const { commandId, state: target, inherited } = command;
   const calledServices = new Set<ClimateService>();
   let isModeChange: boolean | undefined;
   let isCalling = false;
@@ -58,7 +61,13 @@ export function createCommandExecution(
 
       isModeChange ??= climate.readSettings(target).mode !== target.mode;
       // Planned anew from each state, because a mode change can alter the other settings.
-      const plan = planCommand(climate, { target, previous, isModeChange, calledServices });
+      const plan = planCommand(climate, {
+        target,
+        previous,
+        inherited,
+        isModeChange,
+        calledServices,
+      });
       if ('errorCode' in plan) return { result: 'rejected', errorCode: plan.errorCode };
       if (plan.calls.length === 0) return { result: 'ok' };
 

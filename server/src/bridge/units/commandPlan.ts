@@ -20,6 +20,8 @@ export interface PlanInput {
   target: UnitSettings;
   /** What the server held before the command, as far as the bridge knows. */
   previous: Partial<UnitSettings>;
+  /** The target of the command that was pending when this one was built on top of it. */
+  inherited?: UnitSettings;
   /** True when the command turns the unit on or changes its mode. */
   isModeChange: boolean;
   calledServices: ReadonlySet<ClimateService>;
@@ -41,7 +43,7 @@ function planPowerOff(climate: Climate, { target, previous }: PlanInput): Comman
 }
 
 function planPowerOn(climate: Climate, input: PlanInput): CommandPlan {
-  const { target, previous, isModeChange, calledServices } = input;
+  const { target, previous, inherited, isModeChange, calledServices } = input;
   const observed = climate.readSettings(target);
   const calls: ServiceCall[] = [];
 
@@ -79,9 +81,10 @@ function planPowerOn(climate: Climate, input: PlanInput): CommandPlan {
     const isAccepted = observed[name] === undefined && calledServices.has(service);
     if (!isApplicable || current === target[name] || isAccepted) continue;
 
+    // A command holds every setting, so an unsupported one may block it only if it was chosen now.
+    const isChosen = !isModeChange && current !== undefined && inherited?.[name] !== target[name];
     if (data) calls.push({ service, data });
-    // A value that only accompanies a mode change was perhaps never chosen, and must not block it.
-    else if (!isModeChange && current !== undefined) return { errorCode: REJECTION_CODES[service] };
+    else if (isChosen) return { errorCode: REJECTION_CODES[service] };
   }
   return { calls };
 }

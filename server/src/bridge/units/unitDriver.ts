@@ -6,7 +6,12 @@ import type { BridgeContext } from '../context.js';
 import { findAvailableEntity } from '../homeAssistant/entity.js';
 import { createReportFilter } from '../reportFilter.js';
 import { createClimate } from './climate.js';
-import { type CommandExecution, createCommandExecution, type Outcome } from './commandExecution.js';
+import {
+  type CommandExecution,
+  createCommandExecution,
+  type Outcome,
+  type QueuedCommand,
+} from './commandExecution.js';
 
 /** How long after its expiry a command that was started can still be acknowledged. */
 const LATE_ACK_WINDOW_MS = 60 * SECOND_MS;
@@ -23,7 +28,7 @@ export function createUnitDriver(context: BridgeContext, unit: MappedUnit) {
   const { clock, scheduler, sessions, topics } = context;
   const logger = context.logger.child({ unitId: unit.id });
   const filter = createReportFilter(clock);
-  const queue: CommandMessage[] = [];
+  const queue: QueuedCommand[] = [];
   const unsentAcks = new Set<object>();
   let execution: CommandExecution | undefined;
   /** Mirrors what the server holds, as far as this process has told it. */
@@ -120,7 +125,8 @@ export function createUnitDriver(context: BridgeContext, unit: MappedUnit) {
     },
 
     enqueueCommand(command: CommandMessage): void {
-      queue.push(command);
+      const pendingCommand = queue.at(-1) ?? execution?.command;
+      queue.push({ ...command, inherited: pendingCommand?.state });
       scheduler.runAfter(-getOverdueMs(command), 'end overdue command', publishReport);
       publishReport();
     },

@@ -24,12 +24,13 @@ export async function prepareOffice({
   temperatureUnit,
   sensorMapping,
   unitMapping,
-  variables,
+  certificate,
 } = {}) {
-  const server = await startTestServer({ variables });
+  const server = await startTestServer({ variables: certificate?.variables });
   const office = createOffice(server);
   const homeAssistant = await startFakeHomeAssistant({
     temperatureUnit,
+    tls: certificate,
     entities: {
       [CLIMATE_ID]: climate,
       [TEMPERATURE_ID]: createSensorEntity(25.4, 'temperature', '°C'),
@@ -40,7 +41,10 @@ export async function prepareOffice({
   });
   const { hub, sensor, unit } = office;
   const configFile = {
-    mildair: { url: server.mqttUrl, hubId: hub.id },
+    mildair: {
+      url: certificate ? server.mqttUrl.replace('mqtt', 'mqtts') : server.mqttUrl,
+      hubId: hub.id,
+    },
     homeAssistant: { url: homeAssistant.url },
     weather: WEATHER_ID,
     sensors: { [sensor.id]: { temperature: TEMPERATURE_ID, co2: CO2_ID, ...sensorMapping } },

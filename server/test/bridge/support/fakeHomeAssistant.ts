@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import http from 'node:http';
+import https from 'node:https';
 
 import { onTestFinished } from 'vitest';
 import { WebSocketServer } from 'ws';
@@ -41,11 +43,12 @@ function getServiceEffect({ attributes }, service, { hvac_mode, fan_mode, temper
 }
 
 /** Serves the part of Home Assistant's WebSocket API that the bridge uses, on loopback. */
-export async function startFakeHomeAssistant({ entities = {}, temperatureUnit = '°C' } = {}) {
+export async function startFakeHomeAssistant({ entities = {}, temperatureUnit = '°C', tls } = {}) {
   const states = new Map(Object.entries(entities));
   const entitySubscriptionIds = new Map();
   const heldEffects = [];
-  let server;
+  const server = tls ? https.createServer(tls) : http.createServer();
+  const webSockets = new WebSocketServer({ server, path: '/api/websocket', autoPong: false });
   let port = 0;
 
   const sendJson = (socket, message) => socket.send(JSON.stringify(message));
@@ -141,18 +144,17 @@ export async function startFakeHomeAssistant({ entities = {}, temperatureUnit = 
 
     /** Starts on the same port as before. */
     async start() {
-      const options = { host: '127.0.0.1', port, path: '/api/websocket', autoPong: false };
-      server = new WebSocketServer(options).on('connection', handleConnection);
-      await once(server, 'listening');
+      await once(server.listen(port, '127.0.0.1'), 'listening');
       port = server.address().port;
-      fake.url = `http://127.0.0.1:${port}`;
+      fake.url = `${tls ? 'https' : 'http'}://127.0.0.1:${port}`;
     },
     async stop() {
-      server.clients.forEach(socket => socket.terminate());
+      webSockets.clients.forEach(socket => socket.terminate());
       await new Promise(resolve => server.close(resolve));
     },
   };
 
+  webSockets.on('connection', handleConnection);
   await fake.start();
   onTestFinished(() => fake.stop());
   return fake;

@@ -127,6 +127,23 @@ describe('DashboardScreen', () => {
     expect(await screen.findByRole('heading', { name: 'Lounge' })).toBeOnTheScreen();
   });
 
+  it('opens only the running units from their card', async () => {
+    const units = [
+      createUnit({ id: 'on', name: 'AC 1' }),
+      createUnit({ id: 'off', name: 'AC 2', power: false }),
+    ];
+    await renderDashboard([{ name: 'Lounge', units }]);
+    fireEvent.press(getCard(/Running/));
+    expect(await screen.findByText('AC 1')).toBeOnTheScreen();
+    expect(screen.queryByText('AC 2')).not.toBeOnTheScreen();
+  });
+
+  it('opens the Feedback tab from its card', async () => {
+    await renderDashboard([{ name: 'Lounge' }]);
+    fireEvent.press(getCard(/Open feedback/));
+    expect(await screen.findByRole('heading', { name: 'Feedback' })).toBeOnTheScreen();
+  });
+
   it('shows a tile for each of 20 spaces', async () => {
     await renderDashboard(createManySpaces(20));
     expect(screen.getAllByLabelText(/^Room \d+ · /)).toHaveLength(20);

@@ -177,16 +177,23 @@
   display: block;
   white-space: pre-wrap;
 }
-.topic + .topic {
+.topics + .topics {
   margin-top: 6px;
 }
-.topic code {
+.topics code {
+  display: block;
   user-select: all;
 }
 
 @media (width >= 45rem) {
   .tiles {
-    grid-template-columns: repeat(4, 1fr);
+    grid-template-columns: repeat(12, 1fr);
+  }
+  .tile {
+    grid-column: span 3;
+  }
+  .tile:nth-child(-n + 3) {
+    grid-column: span 4;
   }
   .details {
     grid-template-columns: 9rem 1fr;
@@ -195,5 +202,11 @@
   }
   .details dd {
     margin: 0;
+  }
+}
+
+@media (width < 45rem) {
+  .tile:first-child {
+    grid-column: span 2;
   }
 }

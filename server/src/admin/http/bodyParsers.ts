@@ -8,5 +8,6 @@ const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
 export const parseUrlEncodedBody = express.urlencoded({ limit: '512kb', parameterLimit: 10_100 });
 
 export const parseMultipartBody = multer({
-  limits: { fileSize: MAX_UPLOAD_BYTES, fieldSize: MAX_UPLOAD_BYTES, fields: 5, files: 1 },
+  // A confirmed import returns as a field, in which the browser has doubled each line break.
+  limits: { fileSize: MAX_UPLOAD_BYTES, fieldSize: 2 * MAX_UPLOAD_BYTES, fields: 5, files: 1 },
 }).single('file');

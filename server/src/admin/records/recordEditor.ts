@@ -1,6 +1,7 @@
 import type { ComponentChildren } from 'preact';
 
 import type { Dependents } from '../../modules/registration/dependents.js';
+import type { Locale } from '../../translations/locale.js';
 import type { FormValues } from '../http/forms.js';
 
 export interface NamedRecord {
@@ -28,4 +29,16 @@ export interface RecordEditor<Row extends NamedRecord> {
   listDependents?: (id: string) => Dependents[];
   /** The record's own page, if it has one. Otherwise saving leads to the list. */
   getDetailPath?: (id: string) => string;
+}
+
+/** Reads an editor's labels from the translator of the record's area. */
+export function translateLabels(
+  translate: (locale: Locale, key: 'list' | 'create' | 'deleteWarning') => string,
+  locale: Locale
+): RecordEditor<NamedRecord>['labels'] {
+  return {
+    list: translate(locale, 'list'),
+    create: translate(locale, 'create'),
+    deleteWarning: translate(locale, 'deleteWarning'),
+  };
 }

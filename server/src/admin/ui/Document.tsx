@@ -4,7 +4,7 @@ import { ASSETS_PATH } from '../paths.js';
 import { usePage, useTranslate } from './pageContext.js';
 import { translateUi } from './translations.js';
 
-const STYLESHEETS = ['theme', 'layout', 'content', 'tables', 'forms'];
+const STYLESHEETS = ['roboto/index', 'theme', 'layout', 'content', 'tables', 'forms'];
 
 export function Document({ title, children }: { title: string; children: ComponentChildren }) {
   const { locale, site } = usePage();

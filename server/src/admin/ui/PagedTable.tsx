@@ -58,6 +58,7 @@ function Pagination({ page }: { page: Page<unknown> }) {
 }
 
 interface PagedTableProps<Row> {
+  title?: string;
   page: Page<Row>;
   columns: Column<Row>[];
   searchLabel: string;
@@ -65,11 +66,12 @@ interface PagedTableProps<Row> {
   emptyState: VNode;
 }
 
-export function PagedTable<Row>({ page, columns, searchLabel, emptyState }: PagedTableProps<Row>) {
+export function PagedTable<Row>(props: PagedTableProps<Row>) {
+  const { title, page, columns, searchLabel, emptyState } = props;
   const { search } = getListQuery(usePage());
-  if (page.totalCount === 0 && search === '') return <Card>{emptyState}</Card>;
+  if (page.totalCount === 0 && search === '') return <Card title={title}>{emptyState}</Card>;
   return (
-    <Card>
+    <Card title={title}>
       <SearchForm label={searchLabel} />
       {page.totalCount === 0 ? (
         <NoSearchResults />

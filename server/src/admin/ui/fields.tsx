@@ -34,12 +34,14 @@ interface TextFieldProps extends FieldProps {
 
 export function TextField(props: TextFieldProps) {
   const field = useField(props);
+  // Preact types each input type as an element of its own, and accepts no union of them.
+  const typeAttribute: object = { type: props.type ?? 'text' };
   return (
     <LabeledControl field={field} label={props.label}>
       <input
         {...field.controlProps}
         id={field.id}
-        type={(props.type ?? 'text') as 'text'}
+        {...typeAttribute}
         value={field.text}
         inputMode={props.inputMode}
         autocomplete={props.autocomplete ?? 'off'}
@@ -47,6 +49,11 @@ export function TextField(props: TextFieldProps) {
       />
     </LabeledControl>
   );
+}
+
+export function NameField(props: Omit<FieldProps, 'name' | 'label'>) {
+  const t = useTranslate(translateUi);
+  return <TextField {...props} name="name" label={t('name')} />;
 }
 
 export function TextAreaField(props: FieldProps & { placeholder: string }) {
@@ -105,7 +112,7 @@ export function ChoiceField(props: FieldProps & { options: Option[]; isMultiple?
           <label class="choice">
             <input
               {...field.controlProps}
-              type={(props.isMultiple ? 'checkbox' : 'radio') as 'radio'}
+              type={props.isMultiple ? 'checkbox' : 'radio'}
               value={value}
               checked={field.selectedValues.has(value)}
             />

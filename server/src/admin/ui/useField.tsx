@@ -1,3 +1,4 @@
+import type { ComponentChildren } from 'preact';
 import { useContext, useId } from 'preact/hooks';
 
 import type { FieldErrorCode } from '../../fieldErrors.js';
@@ -9,7 +10,7 @@ import { translateUi } from './translations.js';
 export interface FieldProps {
   name: string;
   label: string;
-  hint?: string;
+  hint?: ComponentChildren;
   /** Replaces the general wording of an error with one that fits this field. */
   errorMessages?: Partial<Record<FieldErrorCode, string>>;
 }

@@ -44,6 +44,15 @@ export function findDependents(db: Database, query: DependentsQuery): Dependents
   return { kind, effect, count: rows[0]?.count ?? 0, exampleNames };
 }
 
+export function findBlockers(
+  db: Database,
+  kind: Dependents['kind'],
+  column: SQLiteColumn,
+  where: SQL | undefined
+): Dependents {
+  return findDependents(db, { kind, effect: 'blocks', column, where });
+}
+
 export function isDeletionBlocked(dependents: Dependents[]): boolean {
   return dependents.some(({ effect, count }) => effect === 'blocks' && count > 0);
 }

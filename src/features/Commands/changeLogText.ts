@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { CommandLog } from '~common/api/types';
 import { joinDetails } from '~common/format/joinDetails';
+import { formatAutoModeReason } from '~features/Automation/autoModeText';
 
 import { formatSetting, formatSettings, listChangedSettings } from './settingsText';
 
@@ -38,6 +39,9 @@ export function formatLogSource(t: TFunction, entry: CommandLog, currentUserId?:
     case 'schedule':
       return joinDetails(t('control.log.schedule'), entry.scheduleName);
     case 'auto':
-      return t('control.log.autoMode');
+      return joinDetails(
+        t('control.log.autoMode'),
+        entry.autoModeReason && formatAutoModeReason(t, entry.autoModeReason)
+      );
   }
 }

@@ -5,6 +5,7 @@ import { getErrorMessage } from '~common/translations/getErrorMessage';
 
 import { type CommandChange, getPowerOnlyValue } from './commandChange';
 import { findUnavailableReason, type Outcome, type OutcomeCounts } from './outcomes';
+import { formatUnitSummary } from './settingsText';
 import type { UnitStatus } from './unitStatus';
 
 const REJECTION_CODES = [
@@ -35,13 +36,16 @@ export function formatProblem(t: TFunction, outcome: Outcome): string {
   return t('control.problems.refused', { reason: getErrorMessage(t, errorCode ?? 'unknown') });
 }
 
-/** Like `formatProblem`, and after a timeout also says which state the unit has kept. */
+/** Like `formatProblem`, and without an answer also gives the unit's last confirmed state. */
 export function formatUnitProblem(t: TFunction, { unit, change }: UnitStatus, outcome: Outcome) {
+  if (outcome.status === 'unknown') {
+    return t('control.problems.unknownWithState', { state: formatUnitSummary(t, unit) });
+  }
   if (outcome.status !== 'timeout') return formatProblem(t, outcome);
   if (!unit.power) return t('control.timeouts.stillOff');
   const { power, setpointC = unit.setpointC } = change?.settings ?? {};
   if (power === false) return t('control.timeouts.stillOn');
-  if (setpointC === unit.setpointC) return t('control.timeouts.unchanged');
+  if (setpointC === unit.setpointC || unit.mode === 'fan') return t('control.timeouts.unchanged');
   return t('control.timeouts.stillAt', { setpoint: formatSetpoint(unit.setpointC) });
 }
 

@@ -42,7 +42,7 @@ export function SitePowerActions() {
       <ConfirmDialog
         visible={isOpen}
         title={t(`control.bulk.${action}.title`, { count: units.length })}
-        message={sentences.join(' ')}
+        message={sentences.join('\n')}
         confirmLabel={t(`control.bulk.${action}.confirm`)}
         onConfirm={sendPower}
         onCancel={closeDialog}

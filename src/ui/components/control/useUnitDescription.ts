@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '~common/theme/palettes';
 import { formatUnitProblem } from '~features/Commands/outcomeText';
-import { getOutcomeCategory, isOutcomeUnconfirmed } from '~features/Commands/outcomes';
+import { getOutcomeCategory, isOutcomePending } from '~features/Commands/outcomes';
 import { formatPendingChange, formatUnitSummary } from '~features/Commands/settingsText';
 import type { UnitStatus } from '~features/Commands/unitStatus';
 import { useUnavailableText } from '~ui/hooks/useUnavailableText';
@@ -32,9 +32,9 @@ export function useUnitDescription(status: UnitStatus): UnitDescription {
   }
   if (outcome && outcome.status !== 'ok') {
     const appearance = OUTCOME_APPEARANCES[getOutcomeCategory(outcome)];
-    const text = isOutcomeUnconfirmed(outcome)
-      ? formatUnitProblem(t, status, outcome)
-      : formatPendingChange(t, unit, settings);
+    const text = isOutcomePending(outcome)
+      ? formatPendingChange(t, unit, settings)
+      : formatUnitProblem(t, status, outcome);
     return { appearance, text, textColor: appearance.tone };
   }
   return {

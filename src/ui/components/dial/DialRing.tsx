@@ -2,6 +2,7 @@ import { useId } from 'react';
 import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import type { Tone } from '~common/theme/palettes';
+import { DISABLED_OPACITY } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { getArcPath, getDialPoint } from '~features/Commands/dialGeometry';
 import { MAX_SETPOINT_C, MIN_SETPOINT_C } from '~features/Commands/setpoints';
@@ -25,15 +26,18 @@ interface DialRingProps {
   activeEndC: number | null;
   tone: Tone;
   isDragging: boolean;
+  disabled: boolean;
 }
 
-export function DialRing({ size, handleC, roomC, activeEndC, tone, isDragging }: DialRingProps) {
-  const { colors } = useAppTheme();
+export function DialRing(props: DialRingProps) {
+  const { size, handleC, roomC, activeEndC, tone, isDragging, disabled } = props;
+  const { colors, dark } = useAppTheme();
   const glowId = useId();
   const radius = getRingRadius(size);
   const color = colors[tone];
   const isActive = tone !== 'muted';
-  const isRoomOnArc = isActive && handleC !== null;
+  const hasColoredArcs = isActive && handleC !== null;
+  const trackStroke = { stroke: colors.muted, strokeOpacity: 0.22 };
 
   const getCenter = (valueC: number, distance = radius) => {
     const { x, y } = getDialPoint(valueC, distance);
@@ -44,21 +48,24 @@ export function DialRing({ size, handleC, roomC, activeEndC, tone, isDragging }:
     <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
       <Defs>
         <RadialGradient id={glowId}>
-          <Stop offset={0} stopColor={color} stopOpacity={0.22} />
+          <Stop offset={0} stopColor={color} stopOpacity={dark ? 0.2 : 0.09} />
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </RadialGradient>
       </Defs>
       {isActive && <Circle r={radius} fill={`url(#${glowId})`} />}
       <G fill="none" strokeWidth={STROKE_WIDTH} strokeLinecap="round">
-        <Path
-          d={getArcPath(MIN_SETPOINT_C, MAX_SETPOINT_C, radius)}
-          stroke={colors.muted}
-          strokeOpacity={0.22}
-        />
-        {isRoomOnArc && activeEndC !== null && (
-          <Path d={getArcPath(handleC, activeEndC, radius)} stroke={color} strokeOpacity={0.34} />
+        {hasColoredArcs && activeEndC !== null ? (
+          [MIN_SETPOINT_C, MAX_SETPOINT_C].map(endC => (
+            <Path
+              key={endC}
+              d={getArcPath(handleC, endC, radius)}
+              {...(endC === activeEndC ? { stroke: color, strokeOpacity: 0.42 } : trackStroke)}
+            />
+          ))
+        ) : (
+          <Path d={getArcPath(MIN_SETPOINT_C, MAX_SETPOINT_C, radius)} {...trackStroke} />
         )}
-        {isRoomOnArc && roomC !== null && (
+        {hasColoredArcs && roomC !== null && (
           <Path d={getArcPath(handleC, roomC, radius)} stroke={color} />
         )}
       </G>
@@ -68,13 +75,17 @@ export function DialRing({ size, handleC, roomC, activeEndC, tone, isDragging }:
         ))}
       </G>
       {roomC !== null && (
-        <Circle {...getCenter(roomC)} r={4} fill={isRoomOnArc ? colors.onPrimary : colors.muted} />
+        <Circle
+          {...getCenter(roomC)}
+          r={4}
+          fill={hasColoredArcs ? colors.onPrimary : colors.muted}
+        />
       )}
       {handleC !== null && (
-        <>
+        <G opacity={disabled ? DISABLED_OPACITY : 1}>
           <Circle {...getCenter(handleC)} r={isDragging ? 19 : 14} fill={color} />
           <Circle {...getCenter(handleC)} r={isDragging ? 14 : 10} fill={colors.switchThumb} />
-        </>
+        </G>
       )}
     </Svg>
   );

@@ -20,11 +20,10 @@ import { Row } from '~ui/layouts/Row';
 import { DialReadout, formatRoomText } from './DialReadout';
 import { DialRing, getRingRadius } from './DialRing';
 import { STEP_BUTTON_SIZE, StepButton } from './StepButton';
-import { useDialGestures } from './useDialGestures';
+import { HANDLE_TARGET_SIZE, useDialGestures } from './useDialGestures';
 import { useTweenedValue } from './useTweenedValue';
 
 const MAX_SIZE = 304;
-const HANDLE_TARGET_SIZE = 64;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACTIVE_ENDS_C: Record<Mode, number | null> = {
   cool: MAX_SETPOINT_C,
@@ -103,13 +102,14 @@ export function SetpointDial(props: SetpointDialProps) {
             activeEndC={ACTIVE_ENDS_C[mode]}
             tone={tone}
             isDragging={isDragging}
+            disabled={disabled}
           />
           <DialReadout
             caption={caption}
             tone={tone}
             setpointC={hasSetpoint ? shownC : null}
             roomC={roomC}
-            badge={badge}
+            badge={!isDragging && badge}
           />
           <GestureDetector gesture={dragGesture}>
             <View
@@ -138,8 +138,8 @@ export function SetpointDial(props: SetpointDialProps) {
 }
 
 const styles = StyleSheet.create({
-  dial: { alignItems: 'center' },
+  dial: { alignItems: 'center', marginVertical: spacing.xs },
   face: { alignItems: 'center', justifyContent: 'center' },
   handle: { position: 'absolute', width: HANDLE_TARGET_SIZE, height: HANDLE_TARGET_SIZE },
-  buttons: { marginTop: -STEP_BUTTON_SIZE - spacing.xs },
+  buttons: { marginTop: spacing.xs - STEP_BUTTON_SIZE },
 });

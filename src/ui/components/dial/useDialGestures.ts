@@ -6,6 +6,8 @@ import { roundSetpoint } from '~features/Commands/setpoints';
 
 import { getRingRadius } from './DialRing';
 
+export const HANDLE_TARGET_SIZE = 64;
+
 interface DialGestureOptions {
   size: number;
   setpointC: number;
@@ -54,7 +56,11 @@ export function useDialGestures(options: DialGestureOptions) {
     .maxDistance(8)
     .runOnJS(true)
     .onStart(({ x, y }) => {
-      const tappedC = getTappedValue({ x: x - size / 2, y: y - size / 2 }, radius);
+      const point = { x: x - size / 2, y: y - size / 2 };
+      const handle = getDialPoint(setpointC, radius);
+      // Touching the handle off its centre must not move it.
+      if (Math.hypot(point.x - handle.x, point.y - handle.y) <= HANDLE_TARGET_SIZE / 2) return;
+      const tappedC = getTappedValue(point, radius);
       if (tappedC !== null) onTap(roundSetpoint(tappedC, stepC));
     });
 

@@ -35,6 +35,7 @@ export function ChangeLogRow({ entry }: { entry: CommandLog }) {
   return (
     <ListRow
       accessible
+      role="listitem"
       leading={<IconCircle {...SOURCE_APPEARANCES[entry.source]} />}
       title={formatLogChange(t, entry)}
       subtitle={lines.join('\n')}

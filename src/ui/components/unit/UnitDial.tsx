@@ -21,8 +21,9 @@ export function UnitDial({ status: { unit, settings, outcome } }: { status: Unit
   const draftC = useAppSelector(state => selectDraftSetpoint(state, unit.id));
   const { power, mode } = settings;
 
-  // The previous command's outcome does not apply to a value that is being edited.
-  const category = outcome && draftC === undefined ? getOutcomeCategory(outcome) : undefined;
+  // The last command's outcome says nothing about a draft, or about a unit that is out of reach.
+  const isOutcomeCurrent = draftC === undefined && !isDisabled;
+  const category = outcome && isOutcomeCurrent ? getOutcomeCategory(outcome) : undefined;
   const runningCaption = t(
     isDisabled ? 'control.dial.lastKnown' : `control.dial.activities.${mode}`
   );

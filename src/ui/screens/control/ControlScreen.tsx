@@ -12,6 +12,7 @@ import {
   type UnitFilter,
 } from '~features/Commands/unitListSelectors';
 import { selectIsOffline } from '~features/Connectivity/connectivitySlice';
+import { NextScheduleCard } from '~ui/components/automation/NextScheduleCard';
 import { OfflineNotice } from '~ui/components/control/OfflineNotice';
 import { RunningCount } from '~ui/components/control/RunningCount';
 import { SelectAllRow } from '~ui/components/control/SelectAllRow';
@@ -74,6 +75,7 @@ export function ControlScreen({ navigation, route }: TabScreenProps<'Control'>) 
         <View style={styles.siteActions}>
           <SitePowerActions />
           <PresetRow />
+          <NextScheduleCard />
         </View>
       )}
       <UnitFilterBar filter={filter} onChange={setFilter} />

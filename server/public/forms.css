@@ -123,3 +123,8 @@
   border-color: var(--primary);
   background: color-mix(in srgb, var(--primary) 14%, var(--surface));
 }
+
+/* The schedule form needs its list of spaces only when it does not cover the whole site. */
+.form:has([name='scope'][value='site']:checked) .space-choices {
+  display: none;
+}

@@ -203,6 +203,7 @@ CREATE TABLE `feedback` (
 );
 --> statement-breakpoint
 CREATE INDEX `feedback_site` ON `feedback` (`siteId`,`updatedAt`,`id`);--> statement-breakpoint
+CREATE INDEX `feedback_site_open` ON `feedback` (`siteId`,`updatedAt`,`id`) WHERE closedAt IS NULL;--> statement-breakpoint
 CREATE INDEX `feedback_author` ON `feedback` (`authorId`,`updatedAt`,`id`);--> statement-breakpoint
 CREATE INDEX `feedback_space` ON `feedback` (`spaceId`,`closedAt`);--> statement-breakpoint
 CREATE UNIQUE INDEX `feedback_one_open_per_author_and_space` ON `feedback` (`siteId`,`authorId`,`spaceId`) WHERE closedAt IS NULL;--> statement-breakpoint
@@ -244,10 +245,10 @@ CREATE TABLE `suggestions` (
 	FOREIGN KEY (`unitId`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `suggestions_commandId_unique` ON `suggestions` (`commandId`);--> statement-breakpoint
 CREATE INDEX `suggestions_feedback` ON `suggestions` (`feedbackId`);--> statement-breakpoint
 CREATE INDEX `suggestions_unit` ON `suggestions` (`unitId`);--> statement-breakpoint
 CREATE INDEX `suggestions_applied` ON `suggestions` (`appliedAt`);--> statement-breakpoint
+CREATE UNIQUE INDEX `suggestions_applying` ON `suggestions` (`commandId`) WHERE commandId IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `unread_feedback` (
 	`userId` text NOT NULL,
 	`feedbackId` text NOT NULL,

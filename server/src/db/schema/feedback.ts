@@ -43,6 +43,9 @@ export const feedback = sqliteTable(
   },
   table => [
     index('feedback_site').on(table.siteId, table.updatedAt, table.id),
+    index('feedback_site_open')
+      .on(table.siteId, table.updatedAt, table.id)
+      .where(sql`closedAt IS NULL`),
     index('feedback_author').on(table.authorId, table.updatedAt, table.id),
     index('feedback_space').on(table.spaceId, table.closedAt),
     uniqueIndex('feedback_one_open_per_author_and_space')
@@ -114,13 +117,17 @@ export const suggestions = sqliteTable(
     /** An outdated row stays, so that applying it gets 409 instead of 404. */
     isOutdated: integer({ mode: 'boolean' }).notNull().default(false),
     /** The command sent by Apply, while it is pending. */
-    commandId: text().unique(),
+    commandId: text(),
     appliedAt: integer(),
   },
   table => [
     index('suggestions_feedback').on(table.feedbackId),
     index('suggestions_unit').on(table.unitId),
     index('suggestions_applied').on(table.appliedAt),
+    // Partial, because SQLite would otherwise answer IS NOT NULL with a scan of the table.
+    uniqueIndex('suggestions_applying')
+      .on(table.commandId)
+      .where(sql`commandId IS NOT NULL`),
   ]
 );
 

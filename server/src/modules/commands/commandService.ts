@@ -70,7 +70,7 @@ export function createCommandService(
       expiresAt,
       state: entry.payload,
     });
-    commandWriter.updateUnit(unitId, { state: 'pending', lastCommandId: commandId });
+    commandWriter.updateUnit(unit, { state: 'pending', lastCommandId: commandId });
     return { unitId, result: 'pending', commandId };
   }
 
@@ -93,8 +93,8 @@ export function createCommandService(
           errorCode: null,
           isAwaitingAck: true,
         });
-        const isNewest = units.findUnitRecord(command.unitId)?.unit.lastCommandId === command.id;
-        if (isNewest) commandWriter.updateUnit(command.unitId, { state: 'failed' });
+        const unit = units.findUnitRecord(command.unitId)?.unit;
+        if (unit?.lastCommandId === command.id) commandWriter.updateUnit(unit, { state: 'failed' });
       }
     });
   }

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context.js';
 import { commands, type CommandRow, type UnitRow } from '../../db/schema/commands.js';
@@ -28,6 +28,18 @@ interface Acknowledgement {
 
 /** Applies what the hub says about a unit. Confirmed settings are written nowhere else. */
 export function createUnitReportService({ db, clock }: Context, commandWriter: CommandWriter) {
+  const selectNewerConfirmation = db
+    .select({ id: commands.id })
+    .from(commands)
+    .where(
+      and(
+        eq(commands.unitId, sql.placeholder('unitId')),
+        gt(commands.sequence, sql.placeholder('sequence')),
+        eq(commands.result, 'ok')
+      )
+    )
+    .prepare();
+
   /** True when every changed setting is one that a recent, unacknowledged command asked for. */
   function isCausedByCommand(unit: UnitRow, reported: UnitSettings): boolean {
     const unacknowledged = db
@@ -46,12 +58,7 @@ export function createUnitReportService({ db, clock }: Context, commandWriter: C
   }
 
   function hasNewerConfirmation({ unitId, sequence }: CommandRow): boolean {
-    const isNewer = and(
-      eq(commands.unitId, unitId),
-      gt(commands.sequence, sequence),
-      eq(commands.result, 'ok')
-    );
-    return db.select({ id: commands.id }).from(commands).where(isNewer).get() !== undefined;
+    return selectNewerConfirmation.get({ unitId, sequence }) !== undefined;
   }
 
   function logExternalChange(unit: UnitRow, reported: UnitSettings): void {
@@ -87,7 +94,7 @@ export function createUnitReportService({ db, clock }: Context, commandWriter: C
       const finishedAt = lastCommand?.finishedAt ?? Infinity;
       const state = clock.now() - finishedAt >= OUTCOME_DISPLAY_MS ? 'idle' : unit.state;
       if (isChanged || state !== unit.state || !unit.hasReported) {
-        commandWriter.updateUnit(unit.id, { ...reported, state, hasReported: true });
+        commandWriter.updateUnit(unit, { ...reported, state, hasReported: true });
       }
     },
 
@@ -114,7 +121,7 @@ export function createUnitReportService({ db, clock }: Context, commandWriter: C
 
       const applied = mergeSettings(ack.result === 'ok' ? command.payload : unit, ack.state ?? {});
       const settings = hasNewerConfirmation(command) ? {} : applied;
-      commandWriter.updateUnit(unit.id, {
+      commandWriter.updateUnit(unit, {
         ...settings,
         state: getStateAfterAck(unit, command, ack),
       });

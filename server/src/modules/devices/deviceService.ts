@@ -4,7 +4,7 @@ import type { Context } from '../../context.js';
 import { type DeviceRow, devices } from '../../db/schema/devices.js';
 import { MINUTE_MS, SECOND_MS } from '../../durations.js';
 import { verifySecret } from '../../secrets.js';
-import { getDeviceStatus, toDevice } from './deviceView.js';
+import { DEVICE_VIEW_COLUMNS, getDeviceStatus, toDevice } from './deviceView.js';
 import type { Device, DeviceStatus } from './schemas.js';
 
 /** A sensor or controller that is silent for longer counts as offline. */
@@ -23,6 +23,11 @@ export function createDeviceService({ db, clock, events, scheduler, runTransacti
     .select()
     .from(devices)
     .where(eq(devices.id, sql.placeholder('id')))
+    .prepare();
+  const selectBySite = db
+    .select(DEVICE_VIEW_COLUMNS)
+    .from(devices)
+    .where(eq(devices.siteId, sql.placeholder('siteId')))
     .prepare();
   const updateRow = db.$client.prepare(
     `UPDATE devices SET isOnline = ?, isInFault = ?, faultCode = ?, lastSeen = ?, latestValues = ?
@@ -71,7 +76,7 @@ export function createDeviceService({ db, clock, events, scheduler, runTransacti
     },
 
     listDevices(siteId: string): Device[] {
-      return db.select().from(devices).where(eq(devices.siteId, siteId)).all().map(toDevice);
+      return selectBySite.all({ siteId }).map(toDevice);
     },
 
     /** Finds the hub itself, or a device that is registered to it. */

@@ -30,8 +30,9 @@ interface Dependencies extends Pick<CoreServices, 'commands' | 'units'> {
 
 /** The ways a thread ends: an applied suggestion, a dismissal, or a manager's own resolution. */
 export function createResolutionService(context: Context, dependencies: Dependencies) {
-  const { db, clock, events, scheduler, runTransaction } = context;
+  const { db, clock, events, scheduler, runTransaction, runAfterCommit } = context;
   const { units, threads, threadActivity, messages, suggestionUpdater } = dependencies;
+  const changedSpaceIds = new Set<string>();
 
   const selectFinishedApplications = db
     .select({ suggestion: suggestions, command: commands })
@@ -108,6 +109,21 @@ export function createResolutionService(context: Context, dependencies: Dependen
     });
   }
 
+  function refreshChangedSpaces(): void {
+    const spaceIds = [...changedSpaceIds];
+    changedSpaceIds.clear();
+    const openThreads = spaceIds.flatMap(threads.listOpenThreads);
+    if (openThreads.length > 0) runTransaction(() => openThreads.forEach(refreshSuggestion));
+  }
+
+  /** The refresh queues behind the commit's other events, so a bulk change syncs the disk once. */
+  function queueRefresh(spaceId: string): void {
+    const isQueued = changedSpaceIds.size > 0;
+    changedSpaceIds.add(spaceId);
+    if (!isQueued)
+      runAfterCommit(() => scheduler.runNow('refresh suggestions', refreshChangedSpaces));
+  }
+
   function getUnhandledSuggestion(manager: ActiveUser, id: string) {
     const suggestion = requireRecord(
       db.select().from(suggestions).where(eq(suggestions.id, id)).get(),
@@ -133,8 +149,7 @@ export function createResolutionService(context: Context, dependencies: Dependen
       finishApplications();
 
       events.subscribe('unitChanged', ({ unit }) => {
-        if (unit.state !== 'pending')
-          threads.listOpenThreads(unit.spaceId).forEach(refreshSuggestion);
+        if (unit.state !== 'pending') queueRefresh(unit.spaceId);
       });
     },
 

@@ -36,11 +36,9 @@ export function createThreadActivity(
 
   function publishThread(feedbackId: string): void {
     const thread = threads.getThread(feedbackId);
+    const getView = threads.createThreadView(thread);
     for (const reader of listReaders(thread)) {
-      events.publish('feedbackChanged', {
-        userId: reader.id,
-        feedback: threads.toFeedback(thread, reader),
-      });
+      events.publish('feedbackChanged', { userId: reader.id, feedback: getView(reader) });
     }
   }
 

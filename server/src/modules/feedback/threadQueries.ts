@@ -5,9 +5,10 @@ import { type UserRow, users } from '../../db/schema/accounts.js';
 import { feedback, type FeedbackRow, unreadFeedback } from '../../db/schema/feedback.js';
 import { requireRecord } from '../../problem.js';
 import { hashSecret } from '../../secrets.js';
+import type { Locale } from '../../translations/locale.js';
 import { formatNullableTimestamp, formatTimestamp } from '../../validation.js';
 import type { ActiveUser } from '../auth/activeUser.js';
-import type { Feedback, FeedbackQuery } from './schemas.js';
+import type { Feedback, FeedbackQuery, Suggestion } from './schemas.js';
 import type { SuggestionQueries } from './suggestionQueries.js';
 import { countUnreadFeedback, isReadableBy } from './unreadQueries.js';
 
@@ -53,23 +54,19 @@ export function createThreadQueries({ db }: Context, suggestionQueries: Suggesti
     .from(feedback)
     .where(and(eq(feedback.spaceId, placeholder('spaceId')), isNull(feedback.closedAt)))
     .prepare();
-  const selectUnread = db
-    .select()
+  const selectUnreadUsers = db
+    .select({ userId: unreadFeedback.userId })
     .from(unreadFeedback)
-    .where(
-      and(
-        eq(unreadFeedback.userId, placeholder('userId')),
-        eq(unreadFeedback.feedbackId, placeholder('feedbackId'))
-      )
-    )
+    .where(eq(unreadFeedback.feedbackId, placeholder('id')))
     .prepare();
 
   const getAuthor = ({ authorId }: FeedbackRow): UserRow =>
     requireRecord(selectUser.get({ id: authorId }), 'user', authorId);
 
-  function toFeedback(thread: FeedbackRow, reader: ActiveUser): Feedback {
+  /** Returns a function that gives one reader's view. What readers share is computed only once. */
+  function createThreadView(thread: FeedbackRow): (reader: ActiveUser) => Feedback {
     const { id, spaceId, authorId, kind, comment, state } = thread;
-    return {
+    const sharedFields = {
       id,
       spaceId,
       authorId,
@@ -81,10 +78,17 @@ export function createThreadQueries({ db }: Context, suggestionQueries: Suggesti
       createdAt: formatTimestamp(thread.createdAt),
       updatedAt: formatTimestamp(thread.updatedAt),
       resolvedAt: state === 'resolved' ? formatNullableTimestamp(thread.closedAt) : null,
-      isUnread: selectUnread.get({ userId: reader.id, feedbackId: id }) !== undefined,
-      suggestion:
-        reader.role === 'manager' ? suggestionQueries.findSuggestion(thread, reader.locale) : null,
     };
+    const unreadUserIds = new Set(selectUnreadUsers.all({ id }).map(row => row.userId));
+    const suggestionByLocale: Partial<Record<Locale, Suggestion | null>> = {};
+    const findSuggestion = (locale: Locale) =>
+      (suggestionByLocale[locale] ??= suggestionQueries.findSuggestion(thread, locale));
+
+    return reader => ({
+      ...sharedFields,
+      isUnread: unreadUserIds.has(reader.id),
+      suggestion: reader.role === 'manager' ? findSuggestion(reader.locale) : null,
+    });
   }
 
   /** A thread that the reader may not see answers like one that does not exist. */
@@ -111,13 +115,13 @@ export function createThreadQueries({ db }: Context, suggestionQueries: Suggesti
 
   return {
     getAuthor,
-    toFeedback,
+    createThreadView,
     getReadableThread,
     /** Not scoped by reader: for ids that come from the database, not from a caller. */
     getThread: (id: string): FeedbackRow => requireRecord(selectThread.get({ id }), 'feedback', id),
     listOpenThreads: (spaceId: string): FeedbackRow[] => selectOpenInSpace.all({ spaceId }),
     getFeedback: (reader: ActiveUser, id: string): Feedback =>
-      toFeedback(getReadableThread(reader, id), reader),
+      createThreadView(getReadableThread(reader, id))(reader),
 
     listFeedback(reader: ActiveUser, { state, cursor, limit }: FeedbackQuery) {
       const rows = db
@@ -129,7 +133,7 @@ export function createThreadQueries({ db }: Context, suggestionQueries: Suggesti
         .all();
       const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
       return {
-        items: rows.slice(0, limit).map(thread => toFeedback(thread, reader)),
+        items: rows.slice(0, limit).map(thread => createThreadView(thread)(reader)),
         nextCursor: lastRow ? `${lastRow.updatedAt}_${lastRow.id}` : null,
         ...countOpenThreads(reader),
         unreadCount: countUnreadFeedback(db, reader),

@@ -21,9 +21,14 @@ const SELECT_HOURLY_BUCKETS = `
   FROM hourly_readings WHERE sensorId = :sensorId AND hourAt >= :from
   GROUP BY CAST((hourAt - :from) / :bucketMs AS INTEGER) ORDER BY firstAt`;
 
+// One JSON value of integers per sensor: 24 result rows, or decimals, take over twice as long.
 const SELECT_TREND = `
-  SELECT hourAt, round(tempCSum / tempCCount, 1) FROM hourly_readings
-  WHERE sensorId = ? AND hourAt BETWEEN ? AND ?`;
+  SELECT json_group_object(
+    CAST((hourAt - :firstHourAt) / ${HOUR_MS} AS INTEGER),
+    CAST(round(10 * tempCSum / tempCCount) AS INTEGER))
+  FROM hourly_readings WHERE sensorId = :sensorId AND hourAt >= :firstHourAt`;
+
+const TREND_HOUR_INDEXES = Array.from({ length: TREND_HOUR_COUNT }, (_, index) => index);
 
 interface BucketQuery {
   sensorId: string;
@@ -46,8 +51,8 @@ export function createHistoryService({ db, clock }: Context) {
   const selectRawBuckets = db.$client.prepare<BucketQuery, Bucket>(SELECT_RAW_BUCKETS);
   const selectHourlyBuckets = db.$client.prepare<BucketQuery, Bucket>(SELECT_HOURLY_BUCKETS);
   const selectTrend = db.$client
-    .prepare<[string, number, number], [number, number | null]>(SELECT_TREND)
-    .raw();
+    .prepare<{ sensorId: string | null; firstHourAt: number }, string>(SELECT_TREND)
+    .pluck();
 
   return {
     /** Returns at most 300 bucket means, oldest first. Long ranges read the hourly rollup. */
@@ -65,15 +70,13 @@ export function createHistoryService({ db, clock }: Context) {
 
     /** Returns 24 hourly mean temperatures that end with the current hour. */
     getTempTrend(sensorId: string | null): (number | null)[] {
-      const trend = new Array<number | null>(TREND_HOUR_COUNT).fill(null);
-      if (sensorId === null) return trend;
-
-      const lastHourAt = floorToHour(clock.now());
-      const firstHourAt = lastHourAt - (TREND_HOUR_COUNT - 1) * HOUR_MS;
-      for (const [hourAt, meanC] of selectTrend.all(sensorId, firstHourAt, lastHourAt)) {
-        trend[(hourAt - firstHourAt) / HOUR_MS] = meanC;
-      }
-      return trend;
+      const firstHourAt = floorToHour(clock.now()) - (TREND_HOUR_COUNT - 1) * HOUR_MS;
+      const trendJson = selectTrend.get({ sensorId, firstHourAt }) ?? '{}';
+      const tenthsByHourIndex = JSON.parse(trendJson) as Record<number, number | null>;
+      return TREND_HOUR_INDEXES.map(index => {
+        const tenthsC = tenthsByHourIndex[index] ?? null;
+        return tenthsC === null ? null : tenthsC / 10;
+      });
     },
   };
 }

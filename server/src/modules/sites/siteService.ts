@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context.js';
 import { devices } from '../../db/schema/devices.js';
@@ -12,9 +12,13 @@ import type { OutdoorWeather, Site } from './schemas.js';
 const MAX_WEATHER_AGE_MS = 2 * HOUR_MS;
 
 export function createSiteService({ db, clock, events }: Context) {
-  function getSiteRow(siteId: string) {
-    return requireRecord(db.select().from(sites).where(eq(sites.id, siteId)).get(), 'site', siteId);
-  }
+  const selectSite = db
+    .select()
+    .from(sites)
+    .where(eq(sites.id, sql.placeholder('siteId')))
+    .prepare();
+
+  const getSiteRow = (siteId: string) => requireRecord(selectSite.get({ siteId }), 'site', siteId);
 
   function discardIfStale(weather: OutdoorWeather | null): OutdoorWeather | null {
     return weather && clock.now() - Date.parse(weather.at) <= MAX_WEATHER_AGE_MS ? weather : null;

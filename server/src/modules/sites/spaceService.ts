@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context.js';
 import { type DeviceRow, devices } from '../../db/schema/devices.js';
@@ -18,38 +18,55 @@ interface SpaceWithSensor {
   sensor: DeviceRow | null;
 }
 
-function toLatestReading(sensor: DeviceRow | null): Reading | null {
+type SensorValues = Pick<DeviceRow, 'id' | 'lastSeen' | 'latestValues'>;
+
+function toLatestReading(sensor: SensorValues | null): Reading | null {
   if (!sensor?.latestValues || sensor.lastSeen === null) return null;
   return { sensorId: sensor.id, at: formatTimestamp(sensor.lastSeen), ...sensor.latestValues };
 }
 
 export function createSpaceService({ db }: Context, units: UnitQueries, history: HistoryService) {
   // The literal 'sensor' lets SQLite use the partial index; a bound parameter would not.
-  const prepareSelect = (condition: SQL | undefined) =>
-    db
-      .select({ space: spaces, sensor: devices })
-      .from(spaces)
-      .leftJoin(devices, and(eq(devices.spaceId, spaces.id), sql`${devices.kind} = 'sensor'`))
-      .where(condition)
-      .prepare();
-
+  const isSpaceSensor = and(eq(devices.spaceId, spaces.id), sql`${devices.kind} = 'sensor'`);
   const isInSite = eq(spaces.siteId, sql.placeholder('siteId'));
-  const selectBySite = prepareSelect(isInSite);
-  const selectById = prepareSelect(and(isInSite, eq(spaces.id, sql.placeholder('spaceId'))));
+
+  const selectBySite = db
+    .select({
+      space: spaces,
+      sensor: { id: devices.id, lastSeen: devices.lastSeen, latestValues: devices.latestValues },
+    })
+    .from(spaces)
+    .leftJoin(devices, isSpaceSensor)
+    .where(isInSite)
+    .prepare();
+  const selectById = db
+    .select({ space: spaces, sensor: devices })
+    .from(spaces)
+    .leftJoin(devices, isSpaceSensor)
+    .where(and(isInSite, eq(spaces.id, sql.placeholder('spaceId'))))
+    .prepare();
 
   function getSpaceWithSensor(siteId: string, spaceId: string): SpaceWithSensor {
     return requireRecord(selectById.get({ siteId, spaceId }), 'space', spaceId);
   }
 
-  function toSpace({ space, sensor }: SpaceWithSensor, spaceUnits: AcUnit[]): Space {
+  function toSpace(space: SpaceRow, sensor: SensorValues | null, spaceUnits: AcUnit[]): Space {
     const latestReading = toLatestReading(sensor);
+    const { metricBands, airQuality } = assessAir(latestReading);
     const sensorId = sensor?.id ?? null;
+    // Spreading `space` and then adding properties takes V8's slow path, once per space.
     return {
-      ...space,
+      id: space.id,
+      siteId: space.siteId,
+      name: space.name,
+      floor: space.floor,
+      autoMode: space.autoMode,
+      presetId: space.presetId,
       sensorId,
       unitIds: spaceUnits.map(unit => unit.id),
       latestReading,
-      ...assessAir(latestReading),
+      metricBands,
+      airQuality,
       units: spaceUnits,
       tempTrend: history.getTempTrend(sensorId),
     };
@@ -65,11 +82,12 @@ export function createSpaceService({ db }: Context, units: UnitQueries, history:
       }
       return selectBySite
         .all({ siteId })
-        .map(row => toSpace(row, unitsBySpaceId.get(row.space.id) ?? []));
+        .map(({ space, sensor }) => toSpace(space, sensor, unitsBySpaceId.get(space.id) ?? []));
     },
 
     getSpace(siteId: string, spaceId: string): Space {
-      return toSpace(getSpaceWithSensor(siteId, spaceId), units.listSpaceUnits(spaceId));
+      const { space, sensor } = getSpaceWithSensor(siteId, spaceId);
+      return toSpace(space, sensor, units.listSpaceUnits(spaceId));
     },
 
     /** Null unless the space's sensor is online, because old values must not drive a decision. */

@@ -83,13 +83,13 @@ export function createBridge({ config, clock, logger }: BridgeOptions) {
     if (sessions.homeAssistant) publishReports();
   }
 
-  function stop(): void {
+  function stopBridge(): void {
     abortController.abort();
     scheduler.stop();
   }
 
   return {
-    stop,
+    stop: stopBridge,
 
     /** Resolves after `stop`. Rejects when either side refuses its credential. */
     async run(): Promise<void> {
@@ -108,7 +108,7 @@ export function createBridge({ config, clock, logger }: BridgeOptions) {
           openSession: () => openHubSession(config.mildair, receiveCommand),
           onSessionChanged: setHubSession,
         }),
-      ]).finally(stop);
+      ]).finally(stopBridge);
     },
   };
 }

@@ -46,7 +46,8 @@ export function createSensorReporter(
         void sessions.hub?.publishJson(topics.getStatusTopic(sensorId), { status: 'offline' });
         return;
       }
-      buffer = [...buffer.filter(({ at }) => now - at <= DAY_MS), { at: now, values }];
+      buffer.push({ at: now, values });
+      while (buffer[0] && now - buffer[0].at > DAY_MS) buffer.shift();
       void flushBuffer();
     },
 

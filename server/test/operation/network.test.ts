@@ -1,30 +1,14 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { generate } from 'selfsigned';
 import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 
+import { createCertificate } from '../support/certificate.js';
 import { createOffice } from '../support/factories.js';
 import { connectHub } from '../support/hubClient.js';
 import { startLiveOffice } from '../support/liveOffice.js';
-import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
 import { startTestServer } from '../support/testServer.js';
 
 async function startTlsServer() {
-  const extensions = [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }];
-  const { cert, private: key } = await generate([{ name: 'commonName', value: 'Mildair test' }], {
-    keyType: 'ec',
-    algorithm: 'sha256',
-    extensions,
-  });
-  const directory = createTemporaryDirectory();
-  const variables = {
-    TLS_CERT_FILE: join(directory, 'cert.pem'),
-    TLS_KEY_FILE: join(directory, 'key.pem'),
-  };
-  writeFileSync(variables.TLS_CERT_FILE, cert);
-  writeFileSync(variables.TLS_KEY_FILE, key);
+  const { cert, variables } = await createCertificate();
   return { server: await startTestServer({ variables }), cert };
 }
 

@@ -33,7 +33,7 @@ function seedSchedules({ clock }: Context, { automation }: Services): void {
   }
 
   const date = formatLocalDate(clock.now() + 14 * DAY_MS, DEMO_SITE.timezone);
-  holidays.saveHoliday(DEMO_SITE.id, { date, name: 'Founding day' });
+  holidays.createHoliday(DEMO_SITE, { date, name: 'Founding day' });
 }
 
 export function seedAutomation(context: Context, services: Services): void {

@@ -25,7 +25,7 @@ export async function startScheduleOffice(options) {
         ...overrides,
       }),
     addHoliday: date =>
-      server.services.automation.holidays.saveHoliday(site.id, { date, name: 'Holiday' }),
+      server.services.automation.holidays.createHoliday(site, { date, name: 'Holiday' }),
     /** Oldest first. */
     listRuns: () => server.services.automation.runs.listRecentRuns(site.id, 100).reverse(),
     advanceUntilDue: () => server.clock.advanceBy(MINUTES_UNTIL_DUE * MINUTE_MS),

@@ -69,6 +69,15 @@ describe('a schedule run', () => {
     expect(listCommandedUnitIds(office)).toEqual([office.unit.id]);
   });
 
+  it('for some spaces overrides a site-wide one at the same time', async () => {
+    const office = await startScheduleOffice();
+    office.createSchedule({ name: 'A', presetId: office.preset.id, spaceIds: [office.space.id] });
+    office.createSchedule({ name: 'B' });
+    office.advanceUntilDue();
+    office.clock.advanceBy(SECOND_MS);
+    expect((await office.fetchUnit()).targetState.power).toBe(true);
+  });
+
   it('reaches only its own site', async () => {
     const office = await startScheduleOffice();
     createOffice(office.server);

@@ -5,6 +5,10 @@ import { allowNull, idSchema, timestampSchema } from '../../validation.js';
 export const CONTROLLED_MODES = ['cool', 'heat'] as const;
 export type ControlledMode = (typeof CONTROLLED_MODES)[number];
 
+export function isControlledMode(mode: string): mode is ControlledMode {
+  return CONTROLLED_MODES.some(controlledMode => controlledMode === mode);
+}
+
 export const SCHEDULE_ACTIONS = ['preset', 'off'] as const;
 
 export const autoModeReasonSchema = z

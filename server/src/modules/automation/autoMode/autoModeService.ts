@@ -5,12 +5,12 @@ import type { CoreServices } from '../../../createCoreServices.js';
 import { spaces } from '../../../db/schema/sites.js';
 import { MINUTE_MS } from '../../../durations.js';
 import { ProblemError } from '../../../problem.js';
-import type { AutoModeChange, AutoModeStatus } from '../schemas.js';
+import { type AutoModeChange, type AutoModeStatus, isControlledMode } from '../schemas.js';
 import { createAutoModeQueries } from './autoModeQueries.js';
 import { explainTarget } from './comfortTarget.js';
 import { evaluateController, EVALUATION_INTERVAL_MS, getPresetAdvice } from './controller.js';
 import { summarizePauses } from './pauses.js';
-import { createSpaceAssessor, isControlledMode } from './spaceAssessment.js';
+import { createSpaceAssessor } from './spaceAssessment.js';
 
 /** How soon a unit is evaluated after its pause or its 15 minutes end. */
 const POLL_INTERVAL_MS = MINUTE_MS;

@@ -3,15 +3,11 @@ import type { CoreServices } from '../../../createCoreServices.js';
 import type { DeviceRow } from '../../../db/schema/devices.js';
 import type { SpaceRow } from '../../../db/schema/sites.js';
 import { getDeviceStatus } from '../../devices/deviceView.js';
-import { CONTROLLED_MODES, type ControlledMode } from '../schemas.js';
+import { type ControlledMode, isControlledMode } from '../schemas.js';
 import type { AutoModeQueries } from './autoModeQueries.js';
 import type { SpaceConditions } from './comfortTarget.js';
 import { getUnitPause } from './pauses.js';
 import { getPreference } from './preference.js';
-
-export function isControlledMode(mode: string): mode is ControlledMode {
-  return CONTROLLED_MODES.some(controlledMode => controlledMode === mode);
-}
 
 /** Gathers what auto mode knows of a space, so that its status and its commands always agree. */
 export function createSpaceAssessor(

@@ -1,34 +1,44 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
 import type { Context } from '../../../context.js';
 import { type HolidayRow, holidays } from '../../../db/schema/automation.js';
+import { InvalidFieldsError } from '../../../fieldErrors.js';
 import { requireRecord } from '../../../problem.js';
 import { generateId } from '../../../secrets.js';
-import type { HolidayInput } from './inputSchemas.js';
+import type { Site } from '../../sites/schemas.js';
 import { formatLocalDate, type ZonedSchedule } from './occurrences.js';
 
-export function createHolidayService({ db, events }: Context) {
+type ZonedSite = Pick<Site, 'id' | 'timezone'>;
+
+export function createHolidayService({ db, clock, events }: Context) {
+  const getCurrentDate = (site: ZonedSite) => formatLocalDate(clock.now(), site.timezone);
+
   return {
-    listHolidays(siteId: string): HolidayRow[] {
-      const isInSite = eq(holidays.siteId, siteId);
-      return db.select().from(holidays).where(isInSite).orderBy(holidays.date).all();
+    listUpcomingHolidays(site: ZonedSite): HolidayRow[] {
+      const isUpcoming = and(
+        eq(holidays.siteId, site.id),
+        gte(holidays.date, getCurrentDate(site))
+      );
+      return db.select().from(holidays).where(isUpcoming).orderBy(holidays.date).all();
     },
 
-    /** A date that is already a holiday takes the new name. */
-    saveHoliday(siteId: string, { date, name }: HolidayInput): void {
-      db.insert(holidays)
-        .values({ id: generateId(), siteId, date, name })
-        .onConflictDoUpdate({ target: [holidays.siteId, holidays.date], set: { name } })
+    createHoliday(site: ZonedSite, { date, name }: Pick<HolidayRow, 'date' | 'name'>): void {
+      if (date < getCurrentDate(site))
+        throw new InvalidFieldsError({ date: { code: 'too_small' } });
+      const { changes } = db
+        .insert(holidays)
+        .values({ id: generateId(), siteId: site.id, date, name })
+        .onConflictDoNothing()
         .run();
-      events.publish('siteChanged', { siteId, affectsManagersOnly: true });
+      if (changes === 0) throw new InvalidFieldsError({ date: { code: 'duplicate' } });
+      events.publish('siteChanged', { siteId: site.id, affectsManagersOnly: true });
     },
 
-    deleteHoliday(siteId: string, id: string): HolidayRow {
+    deleteHoliday(siteId: string, id: string): void {
       const isRequested = and(eq(holidays.siteId, siteId), eq(holidays.id, id));
       const deleted = db.delete(holidays).where(isRequested).returning().get();
-      const holiday = requireRecord(deleted, 'holiday', id);
+      requireRecord(deleted, 'holiday', id);
       events.publish('siteChanged', { siteId, affectsManagersOnly: true });
-      return holiday;
     },
 
     /** An `off` entry still runs on a holiday, in case somebody came in and left a unit on. */

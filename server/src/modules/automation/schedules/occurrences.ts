@@ -2,6 +2,9 @@ import { Cron } from 'croner';
 
 import type { ScheduleRow } from '../../../db/schema/automation.js';
 
+/** ISO weekdays, Monday first. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
 export type ZonedSchedule = ScheduleRow & { timezone: string };
 
 /**

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../../context.js';
 import type { CoreServices } from '../../../createCoreServices.js';
@@ -9,8 +9,14 @@ import { generateId } from '../../../secrets.js';
 import { formatTimestamp } from '../../../validation.js';
 import type { ScheduledAction } from '../schemas.js';
 import type { HolidayService } from './holidayService.js';
-import { type ScheduleInput, WEEKDAYS } from './inputSchemas.js';
-import { generateOccurrences, type ZonedSchedule } from './occurrences.js';
+import { generateOccurrences, WEEKDAYS, type ZonedSchedule } from './occurrences.js';
+
+export type ScheduleInput = Pick<ScheduleRow, 'name' | 'weekdays' | 'localTime' | 'isEnabled'> & {
+  /** Null turns the units off. */
+  presetId: string | null;
+  /** Null means every space of the site. */
+  spaceIds: string[] | null;
+};
 
 export function isPresetDeleted({ action, presetId }: Pick<ScheduleRow, 'action' | 'presetId'>) {
   return action === 'preset' && presetId === null;
@@ -22,13 +28,14 @@ export function createScheduleService(
   core: CoreServices,
   holidays: HolidayService
 ) {
+  /** At the same time of day, an entry for some spaces runs after a site-wide one and overrides it. */
   function selectSchedules(condition: SQL | undefined): ZonedSchedule[] {
     return db
       .select({ ...getTableColumns(schedules), timezone: sites.timezone })
       .from(schedules)
       .innerJoin(sites, eq(sites.id, schedules.siteId))
       .where(condition)
-      .orderBy(schedules.localTime, schedules.name)
+      .orderBy(schedules.localTime, desc(schedules.isSiteWide), schedules.name)
       .all();
   }
 

@@ -68,18 +68,22 @@ describe('tracking outcomes', () => {
     expect(listResultStatuses()).toEqual(['rejected']);
   });
 
-  it('shows the confirmed values after the timeout when the connection is lost', async () => {
-    const { services, requestSettings, getStatus } = await startCommandStore();
-    await requestSettings({ power: false });
+  it.each([0, 10_000])(
+    'shows the confirmed values after the timeout when the connection is lost at %d ms',
+    async lossMs => {
+      const { services, requestSettings, getStatus } = await startCommandStore();
+      await requestSettings({ power: false });
+      await jest.advanceTimersByTimeAsync(lossMs);
 
-    services.socket.setServerUp(false);
-    await jest.advanceTimersByTimeAsync(16_000);
+      services.socket.setServerUp(false);
+      await jest.advanceTimersByTimeAsync(16_000 - lossMs);
 
-    expect(getStatus()).toMatchObject({
-      settings: { power: true },
-      outcome: { status: 'unknown' },
-    });
-  });
+      expect(getStatus()).toMatchObject({
+        settings: { power: true },
+        outcome: { status: 'unknown' },
+      });
+    }
+  );
 
   it('recovers an outcome that came while disconnected', async () => {
     const { server, services, requestSettings, listResultStatuses } = await startCommandStore();

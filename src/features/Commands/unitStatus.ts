@@ -20,20 +20,23 @@ export function getUnitStatus(
   ownChange: CommandChange | undefined,
   ownOutcome: Outcome | undefined
 ): UnitStatus {
-  const { power, mode, setpointC, fan } = unit.targetState ?? unit;
-  const settings = { power, mode, setpointC, fan };
+  const { power, mode, setpointC, fan } = unit;
+  const confirmed = { power, mode, setpointC, fan };
+  const settings = unit.targetState ?? confirmed;
 
   switch (ownOutcome?.status) {
     case 'sending': {
       const requested = { ...settings, ...ownChange?.settings };
-      if (requested.setpointC !== setpointC) {
+      if (requested.setpointC !== settings.setpointC) {
         requested.setpointC = roundSetpoint(requested.setpointC, unit.setpointStepC);
       }
       return { unit, settings: requested, outcome: ownOutcome, change: ownChange };
     }
     case 'unsent':
-    case 'unknown':
       return { unit, settings, outcome: ownOutcome, change: ownChange };
+    case 'unknown':
+      // The record can still be pending, because no event has arrived to end it.
+      return { unit, settings: confirmed, outcome: ownOutcome, change: ownChange };
   }
 
   if (unit.state === 'idle' || !unit.lastCommand) return { unit, settings };

@@ -54,6 +54,16 @@ describe('multi-selection', () => {
     expect(screen.getByText('2 of 3 selected')).toBeOnTheScreen();
   });
 
+  it('asks for confirmation when the whole site is selected', async () => {
+    await renderControl([{}, {}]);
+    await pressByRole('button', 'Select');
+    await pressByRole('checkbox', /Select all/);
+
+    await pressByRole('button', 'All on (2)');
+
+    expect(screen.getByText('Turn on all 2 units?')).toBeOnTheScreen();
+  });
+
   it('disables the actions while nothing is selected', async () => {
     await renderControl([{}]);
     await pressByRole('button', 'Select');

@@ -1,18 +1,9 @@
-import { useDispatch } from 'react-redux';
-
-import { commandRequested } from '~features/Commands/requestsSlice';
 import { useBackButton } from '~ui/hooks/useBackButton';
 
-import { PowerButtons } from './PowerButtons';
+import { BulkPowerActions } from './BulkPowerActions';
 
+/** Mounted only in selection mode, which Android's back button ends. */
 export function SelectionActions({ unitIds, onEnd }: { unitIds: string[]; onEnd: () => void }) {
-  const dispatch = useDispatch();
   useBackButton(onEnd);
-
-  function sendPower(power: boolean) {
-    dispatch(commandRequested({ unitIds, change: { settings: { power } }, isBulk: true }));
-    onEnd();
-  }
-
-  return <PowerButtons selectedCount={unitIds.length} onPress={sendPower} />;
+  return <BulkPowerActions selectedUnitIds={unitIds} onSend={onEnd} />;
 }

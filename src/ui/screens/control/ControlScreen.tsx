@@ -13,11 +13,11 @@ import {
 } from '~features/Commands/unitListSelectors';
 import { selectIsOffline } from '~features/Connectivity/connectivitySlice';
 import { NextScheduleCard } from '~ui/components/automation/NextScheduleCard';
+import { BulkPowerActions } from '~ui/components/control/BulkPowerActions';
 import { OfflineNotice } from '~ui/components/control/OfflineNotice';
 import { RunningCount } from '~ui/components/control/RunningCount';
 import { SelectAllRow } from '~ui/components/control/SelectAllRow';
 import { SelectionActions } from '~ui/components/control/SelectionActions';
-import { SitePowerActions } from '~ui/components/control/SitePowerActions';
 import { UnitFilterBar } from '~ui/components/control/UnitFilterBar';
 import { UnitList } from '~ui/components/control/UnitList';
 import { UnitListEmptyState } from '~ui/components/control/UnitListEmptyState';
@@ -73,7 +73,7 @@ export function ControlScreen({ navigation, route }: TabScreenProps<'Control'>) 
       {/* Above search results, whole-site actions would seem to apply to those results. */}
       {!isSelecting && !hasQuery && (
         <View style={styles.siteActions}>
-          <SitePowerActions />
+          <BulkPowerActions />
           <PresetRow />
           <NextScheduleCard />
         </View>

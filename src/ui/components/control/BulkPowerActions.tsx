@@ -11,8 +11,14 @@ import { ConfirmDialog } from '~ui/presentation/ConfirmDialog';
 
 import { PowerButtons } from './PowerButtons';
 
-/** "All on" and "All off" for the whole site, each behind a confirmation. */
-export function SitePowerActions() {
+interface BulkPowerActionsProps {
+  /** Undefined for the whole site. */
+  selectedUnitIds?: string[];
+  onSend?: () => void;
+}
+
+/** "All on" and "All off". The whole site, also when it is selected, needs a confirmation. */
+export function BulkPowerActions({ selectedUnitIds, onSend }: BulkPowerActionsProps) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const units = useAppSelector(selectListedUnits);
@@ -24,12 +30,25 @@ export function SitePowerActions() {
 
   const closeDialog = () => setDialog({ isOpen: false, power });
 
-  function sendPower() {
+  function sendPower(nextPower: boolean) {
+    const unitIds = selectedUnitIds ?? units.map(unit => unit.id);
+    dispatch(
+      commandRequested({ unitIds, change: { settings: { power: nextPower } }, isBulk: true })
+    );
+    onSend?.();
+  }
+
+  function requestPower(nextPower: boolean) {
+    const isWholeSite = !selectedUnitIds || selectedUnitIds.length === units.length;
+    if (isWholeSite) setDialog({ isOpen: true, power: nextPower });
+    else sendPower(nextPower);
+  }
+
+  function confirmPower() {
     // The button still takes a second tap while the dialog fades out.
     if (!isOpen) return;
     closeDialog();
-    const unitIds = units.map(unit => unit.id);
-    dispatch(commandRequested({ unitIds, change: { settings: { power } }, isBulk: true }));
+    sendPower(power);
   }
 
   const sentences = [t(`control.bulk.${action}.message`, { site })];
@@ -38,13 +57,13 @@ export function SitePowerActions() {
 
   return (
     <>
-      <PowerButtons onPress={nextPower => setDialog({ isOpen: true, power: nextPower })} />
+      <PowerButtons selectedCount={selectedUnitIds?.length} onPress={requestPower} />
       <ConfirmDialog
         visible={isOpen}
         title={t(`control.bulk.${action}.title`, { count: units.length })}
         message={sentences.join('\n')}
         confirmLabel={t(`control.bulk.${action}.confirm`)}
-        onConfirm={sendPower}
+        onConfirm={confirmPower}
         onCancel={closeDialog}
       />
     </>

@@ -14,4 +14,7 @@ config.resolver.blockList = [
   ...['dev', 'server'].map(createDirectoryPattern),
 ];
 
+// The URL is inlined into cached modules, so a bundle could otherwise call an earlier build's server.
+config.cacheVersion = `${config.cacheVersion}:${process.env.EXPO_PUBLIC_API_URL}`;
+
 module.exports = config;

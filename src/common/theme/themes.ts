@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { applyOpacity, getTintColor } from './colorMixing';
 import { darkPalette, lightPalette, type Palette } from './palettes';
@@ -11,18 +11,22 @@ const fonts = configureFonts({
   config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
 
-function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+// Both extend DefaultTheme: importing MD3DarkTheme would bundle every Paper component.
+function createTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       background: palette.gradientStart,
       onBackground: palette.text,
       onSurface: palette.text,
       surfaceVariant: palette.raisedSurface,
       onSurfaceVariant: palette.muted,
+      surfaceDisabled: applyOpacity(palette.text, 0.12),
+      onSurfaceDisabled: applyOpacity(palette.text, 0.38),
       primaryContainer: getTintColor(palette, 'primary'),
       onPrimaryContainer: palette.primary,
       secondaryContainer: getTintColor(palette, 'primary'),
@@ -45,5 +49,5 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
-export const lightTheme = createTheme(MD3LightTheme, lightPalette);
+export const darkTheme = createTheme(darkPalette, { dark: true });
+export const lightTheme = createTheme(lightPalette, { dark: false });

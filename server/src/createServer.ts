@@ -26,7 +26,7 @@ export async function createServer({ middleware = [], ...adapters }: ServerOptio
   const httpServer = createHttpListener(config, app);
   const mqttServer = createMqttListener(config, hubEndpoint.handleConnection);
 
-  async function start() {
+  async function startServer() {
     realtime.start(httpServer, middleware);
     await hubEndpoint.start();
     // Binding first keeps a second instance, started by mistake, from touching the first one's state.
@@ -35,7 +35,7 @@ export async function createServer({ middleware = [], ...adapters }: ServerOptio
     const metricsListener = await metrics.start();
     startServices(services);
 
-    async function stop(): Promise<void> {
+    async function stopServer(): Promise<void> {
       context.scheduler.stop();
       const listenersClosed = Promise.all([
         httpListener.close(),
@@ -51,9 +51,9 @@ export async function createServer({ middleware = [], ...adapters }: ServerOptio
       port: httpListener.port,
       mqttPort: mqttListener.port,
       metricsPort: metricsListener?.port,
-      stop,
+      stop: stopServer,
     };
   }
 
-  return { context, services, start };
+  return { context, services, start: startServer };
 }

@@ -10,6 +10,8 @@ import { MINUTE_MS, SECOND_MS } from './durations.js';
 
 /** How long requests in progress may take after a shutdown begins. */
 const SHUTDOWN_GRACE_MS = 5 * SECOND_MS;
+/** A reconnecting phone opens several connections; past the backlog, the kernel drops them. */
+const LISTEN_BACKLOG = 4096;
 
 function readPemFile(variableName: string, filePath: string): Buffer {
   try {
@@ -53,7 +55,7 @@ export async function startListener(server: net.Server, port: number, host: stri
     sockets.add(socket);
     socket.once('close', () => sockets.delete(socket));
   });
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host, LISTEN_BACKLOG), 'listening');
 
   return {
     port: (server.address() as net.AddressInfo).port,

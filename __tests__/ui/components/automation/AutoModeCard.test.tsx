@@ -12,13 +12,23 @@ const ENABLED = { autoMode: true, presetId: 'preset-1' };
 const OCCUPANT = createUser({ role: 'occupant' });
 const ACTIVE = {
   state: 'active',
-  reason: { targetC: 23.5, hotPersonCount: 2, coldPersonCount: 0, humidity: 'humid', roomOffsetC: 0 },
+  reason: {
+    targetC: 23.5,
+    hotPersonCount: 2,
+    coldPersonCount: 0,
+    humidity: 'humid',
+    roomOffsetC: 0,
+  },
   pausedUnits: [],
   presetAdvice: null,
 };
 const MANUAL_PAUSE = { cause: 'manual_change', until: '2027-07-14T07:20:00.000Z' };
 
-async function renderSpace({ space: overrides = ENABLED, status = createSuccess(ACTIVE), ...site } = {}) {
+async function renderSpace({
+  space: overrides = ENABLED,
+  status = createSuccess(ACTIVE),
+  ...site
+} = {}) {
   const space = createSpace({ units: [createUnit()], ...overrides });
   const services = createFakeServices({ spaces: [space], ...site });
   services.api.setHandler(STATUS_ENDPOINT, () => status);
@@ -61,7 +71,10 @@ describe('auto mode status', () => {
   });
 
   it('gives an occupant neither the advice nor the switch', async () => {
-    await renderSpace({ me: OCCUPANT, status: createSuccess({ ...ACTIVE, presetAdvice: 'lower' }) });
+    await renderSpace({
+      me: OCCUPANT,
+      status: createSuccess({ ...ACTIVE, presetAdvice: 'lower' }),
+    });
     await screen.findByText('Aiming for 23.5 °C');
     expect(screen.queryByText('The preset may be too warm')).toBeNull();
     expect(screen.queryByRole('switch')).toBeNull();
@@ -113,7 +126,9 @@ describe('auto mode switch', () => {
     const { api } = await renderSpace();
     api.setHandler(SWITCH_ENDPOINT, () => createFailure('internal_error'));
     fireEvent.press(getSwitch());
-    expect(await screen.findByText("Auto mode wasn't changed")).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Not changed\. The server ran into a problem/)
+    ).toBeOnTheScreen();
     expect(getSwitch()).toBeChecked();
   });
 

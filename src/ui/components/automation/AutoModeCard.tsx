@@ -4,10 +4,10 @@ import { getErrorMessage } from '~common/translations/getErrorMessage';
 import { selectIsOffline } from '~features/Connectivity/connectivitySlice';
 import type { StoredSpace } from '~features/Site/siteRecords';
 import { selectIsManager, selectSpaceById } from '~features/Site/siteSelectors';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { IconCircle } from '~ui/presentation/IconCircle';
 import { ListRow } from '~ui/presentation/ListRow';
-import { Notice } from '~ui/presentation/Notice';
 import { RowGroup } from '~ui/presentation/RowGroup';
 import { Switch } from '~ui/presentation/Switch';
 
@@ -21,6 +21,11 @@ function ManagerCard({ space }: { space: StoredSpace }) {
   const isOffline = useAppSelector(selectIsOffline);
   const control = useAutoModeSwitch(space);
   const isDisabled = isOffline || control.isPending;
+  const description = t(isOffline ? 'automation.switch.offline' : 'automation.switch.description');
+  const errorText =
+    control.errorCode &&
+    t('automation.switch.failed', { cause: getErrorMessage(t, control.errorCode) });
+  useAnnouncement(errorText);
 
   return (
     <>
@@ -28,7 +33,8 @@ function ManagerCard({ space }: { space: StoredSpace }) {
         <ListRow
           leading={<IconCircle icon="auto-fix" tone={space.autoMode ? 'primary' : 'muted'} />}
           title={t('automation.switch.title')}
-          subtitle={t(isOffline ? 'automation.switch.offline' : 'automation.switch.description')}
+          subtitle={errorText ?? description}
+          subtitleColor={errorText ? 'poor' : 'muted'}
           control={
             <Switch
               label={t('automation.title')}
@@ -47,14 +53,6 @@ function ManagerCard({ space }: { space: StoredSpace }) {
           />
         )}
       </RowGroup>
-      {control.errorCode && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="poor"
-          title={t('automation.switch.failed')}
-          message={getErrorMessage(t, control.errorCode)}
-        />
-      )}
       <AutoModePresetSheet
         visible={control.isPickerOpen && !isOffline}
         selectedId={space.presetId}

@@ -57,7 +57,7 @@ export function HolidaysPage({ holidays, form }: { holidays: HolidayRow[]; form:
           </FieldRow>
         </Form>
       </Card>
-      <Card>
+      <Card title={t('upcomingHolidays')}>
         {holidays.length > 0 ? (
           <HolidayTable holidays={holidays} />
         ) : (

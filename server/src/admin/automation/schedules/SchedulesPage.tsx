@@ -33,7 +33,7 @@ export function SchedulesPage({ entries, runs }: SchedulesPageProps) {
         </>
       }
     >
-      <Card>
+      <Card title={entries.length > 0 ? t('entries') : undefined}>
         {entries.length > 0 ? (
           <ScheduleTable entries={entries} />
         ) : (

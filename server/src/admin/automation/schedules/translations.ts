@@ -3,8 +3,9 @@ import { createTranslator } from '../../../translations/createTranslator.js';
 export const translateSchedulePages = createTranslator({
   en: {
     title: 'Schedules',
-    description: 'Each week, apply a preset or turn units off. Times are in {{timezone}}.',
+    description: 'Apply a preset or turn units off at set times. Times are in {{timezone}}.',
     add: 'Add schedule',
+    entries: 'Every week',
     empty: 'No schedules yet. Add one that turns everything off, so that nothing runs all night.',
     deleteWarning: 'It will no longer run. Units keep their current settings.',
     name: 'Name',
@@ -52,6 +53,7 @@ export const translateSchedulePages = createTranslator({
     holidaysDescription:
       'On a holiday, schedules that turn units on are skipped. Those that turn them off still run.',
     addHoliday: 'Add holiday',
+    upcomingHolidays: 'Upcoming',
     noHolidays: 'No upcoming holidays. Add the days on which the office is closed.',
     date: 'Date',
     dateDuplicate: 'This date is already a holiday.',
@@ -63,6 +65,7 @@ export const translateSchedulePages = createTranslator({
     description:
       '매주 정해진 시각에 프리셋을 적용하거나 에어컨을 끕니다. 시각은 {{timezone}} 기준입니다.',
     add: '스케줄 추가',
+    entries: '매주 반복',
     empty: '아직 스케줄이 없습니다. 밤새 켜져 있지 않도록 모두 끄는 스케줄을 추가해 보세요.',
     deleteWarning: '이 스케줄은 더 이상 실행되지 않습니다. 에어컨의 현재 설정은 유지됩니다.',
     name: '이름',
@@ -110,6 +113,7 @@ export const translateSchedulePages = createTranslator({
     holidaysDescription:
       '휴일에는 에어컨을 켜는 스케줄을 건너뜁니다. 끄는 스케줄은 그대로 실행됩니다.',
     addHoliday: '휴일 추가',
+    upcomingHolidays: '예정된 휴일',
     noHolidays: '예정된 휴일이 없습니다. 사무실이 쉬는 날을 추가하세요.',
     date: '날짜',
     dateDuplicate: '이미 휴일로 등록된 날짜입니다.',

@@ -1,4 +1,4 @@
-import { all, call, put, select, takeEvery, takeLatest } from 'typed-redux-saga';
+import { all, call, put, select, take, takeEvery, takeLatest } from 'typed-redux-saga';
 
 import { callDevice } from '~common/sagas/callDevice';
 import { getServices } from '~common/sagas/getServices';
@@ -19,9 +19,14 @@ import {
   threadLoadFailed,
   threadOpened,
 } from './conversationsSlice';
-import { selectConversation, selectThreadById, selectViewedThreadId } from './feedbackSelectors';
+import {
+  isThreadOpen,
+  selectConversation,
+  selectThreadById,
+  selectViewedThreadId,
+} from './feedbackSelectors';
 import { requestThread } from './requestThreads';
-import { threadRead } from './threadsSlice';
+import { threadChanged, threadRead } from './threadsSlice';
 
 function* fetchThread(id: string) {
   return yield* requestThread(callApi('GET /feedback/{id}', { path: { id } }));
@@ -72,13 +77,24 @@ function* postDecision(feedbackId: string, decision: Decision) {
   return yield* callApi(`POST /suggestions/{id}/${decision}`, { path: { id } });
 }
 
+/** Returns false when the unit did not confirm the applied command, so the thread stays open. */
+function* waitUntilClosed(feedbackId: string) {
+  while (true) {
+    const thread = yield* select(selectThreadById, feedbackId);
+    if (!thread || !isThreadOpen(thread)) return true;
+    if (!thread.suggestion?.isApplying) return false;
+    yield* take([feedbackReceived, threadChanged]);
+  }
+}
+
 function* sendDecision({ payload: { feedbackId, decision } }: ReturnType<typeof decisionMade>) {
   const { haptics } = yield* getServices();
   const result = yield* requestThread(postDecision(feedbackId, decision));
   // After a conflict, the thread has another manager's decision or a recomputed suggestion.
   if (!result.ok && result.error.status === 409) yield* fetchThread(feedbackId);
   yield* put(decisionEnded({ feedbackId, error: result.ok ? null : result.error }));
-  haptics.play(result.ok ? 'selection' : 'error');
+  const isCarriedOut = result.ok && (yield* waitUntilClosed(feedbackId));
+  haptics.play(isCarriedOut ? 'success' : 'error');
 }
 
 function* shareAttachment({ payload: { feedbackId } }: ReturnType<typeof shareRequested>) {

@@ -41,6 +41,7 @@ export function ReplyBar({ feedbackId }: { feedbackId: string }) {
         <TextInput
           aria-label={t('feedback.thread.reply')}
           multiline
+          numberOfLines={body === '' ? 1 : undefined}
           value={body}
           onChangeText={text => dispatch(replyEdited({ feedbackId, body: text }))}
           placeholder={t('feedback.thread.replyPlaceholder')}

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '~common/navigation/screenProps';
 import { spacing } from '~common/theme/tokens';
@@ -15,7 +15,7 @@ import { useDraftForm } from '~ui/components/compose/useDraftForm';
 import { FieldError } from '~ui/components/feedback/FieldError';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { DetailScreen } from '~ui/layouts/DetailScreen';
-import { ScrollContent } from '~ui/layouts/ScrollContent';
+import { scrollContentProps } from '~ui/layouts/scrollContentProps';
 import { AppText } from '~ui/presentation/AppText';
 import { TextField } from '~ui/presentation/TextField';
 
@@ -24,12 +24,19 @@ export function ComposeFeedbackScreen({ navigation, route }: ScreenProps<'Compos
   const { values, errors, submitCount, setFieldValue, submitForm } = useDraftForm(route.params);
   const isSending = useAppSelector(state => selectComposer(state).isSending);
   const receipt = useAppSelector(state => selectComposer(state).receipt);
+  const attachmentProblem = useAppSelector(state => selectComposer(state).attachmentProblem);
+  const scrollRef = useRef<ScrollView>(null);
   const [earlierReceipt] = useState(receipt);
   const isSubmitted = submitCount > 0;
 
   useEffect(() => {
     if (receipt && receipt !== earlierReceipt) navigation.replace('FeedbackThread', receipt);
   }, [receipt, earlierReceipt, navigation]);
+
+  // On a small screen, the explanation of a refused attachment would be out of view.
+  function revealProblem() {
+    if (attachmentProblem) scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <DetailScreen
@@ -38,7 +45,7 @@ export function ComposeFeedbackScreen({ navigation, route }: ScreenProps<'Compos
       trailing={<DiscardDraftButton onDiscarded={navigation.goBack} />}
       footer={<SendFooter onSend={submitForm} />}
     >
-      <ScrollContent>
+      <ScrollView ref={scrollRef} {...scrollContentProps} onContentSizeChange={revealProblem}>
         <SpaceField
           value={values.spaceId}
           onChange={spaceId => setFieldValue('spaceId', spaceId)}
@@ -65,7 +72,7 @@ export function ComposeFeedbackScreen({ navigation, route }: ScreenProps<'Compos
           error={errors.comment && t('feedback.tooLong', { count: MAX_COMMENT_LENGTH })}
         />
         <AttachmentField />
-      </ScrollContent>
+      </ScrollView>
     </DetailScreen>
   );
 }

@@ -3,7 +3,7 @@ import uuid from 'react-native-uuid';
 import type { ApiClient } from '~common/api/apiClient';
 import type { Notification, NotificationKind, NotificationTarget } from '~common/api/types';
 
-export const SAMPLE_KINDS = ['feedback', 'airQuality', 'fault'] satisfies NotificationKind[];
+export const SAMPLE_KINDS = ['reply', 'airQuality', 'fault'] satisfies NotificationKind[];
 
 type SampleKind = (typeof SAMPLE_KINDS)[number];
 

@@ -20,7 +20,7 @@ test('check 10: an applied suggestion resolves the feedback when the command is 
   await occupant.getByRole('button', { name: /Change$/ }).click();
   await occupant.getByRole('radio', { name: SPACE.name }).click();
   await sendFeedback(occupant);
-  await manager.getByRole('button', { name: new RegExp(`Too hot.*${SPACE.name}`) }).click();
+  await manager.getByRole('button', { name: new RegExp(`${SPACE.name}.*Suggested`) }).click();
   const { proposedC } = await getSuggestedSetpoints(manager);
 
   await manager.getByRole('button', { name: 'Apply', exact: true }).click();

@@ -116,6 +116,16 @@ describe('sending', () => {
     expect(services.socket.sentDrafts).toHaveLength(1);
   });
 
+  it('ignores a tap on Send after the draft was accepted', async () => {
+    const { services, dispatchAction, getComposer } = await startDraft();
+    await dispatchAction(draftSubmitted());
+
+    await dispatchAction(draftSubmitted());
+
+    expect(services.socket.sentDrafts).toHaveLength(1);
+    expect(getComposer().isSending).toBe(false);
+  });
+
   it('sends nothing and says why when the attachment no longer exists', async () => {
     const { services, dispatchAction, getComposer } = await startDraft();
     await dispatchAction(attachmentRequested('file'));

@@ -78,7 +78,8 @@ const composerSlice = createSlice({
       Object.assign(state, { attachmentProblem: problem, isSending: false });
     },
     draftSubmitted(state) {
-      Object.assign(state, { isSending: true, uploadFraction: 0, sendError: null });
+      if (state.draft)
+        Object.assign(state, { isSending: true, uploadFraction: 0, sendError: null });
     },
     uploadProgressed(state, { payload: fraction }: PayloadAction<number>) {
       state.uploadFraction = fraction;

@@ -54,9 +54,8 @@ function* createForm(fields: Required<FeedbackDraft>, attachment: LocalAttachmen
 export function* sendDraft() {
   const { haptics } = yield* getServices();
   const { draft } = yield* select(selectComposer);
-  if (!draft?.values.spaceId || !draft.values.kind) {
-    throw new Error('draftSubmitted requires a draft with spaceId and kind');
-  }
+  // Send can still be tapped while the screen of a sent or discarded draft closes.
+  if (!draft?.values.spaceId || !draft.values.kind) return;
   const { spaceId, kind, comment } = draft.values;
   const fields = { id: draft.id, spaceId, kind, comment: comment.trim() };
 

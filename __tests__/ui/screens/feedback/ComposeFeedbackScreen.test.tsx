@@ -30,6 +30,17 @@ it('sends "too hot" for the home space in two taps', async () => {
   expect(services.socket.sentDrafts).toMatchObject([{ spaceId: 'space-1', kind: 'hot' }]);
 });
 
+it('sends the corrected kind when the form is reopened during its closing animation', async () => {
+  const { socket } = await renderCompose();
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Too cold' }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  await pressButton('Send');
+
+  expect(socket.sentDrafts).toMatchObject([{ kind: 'cold' }]);
+});
+
 it("opens the server's thread after sending, whose id may differ from the draft's", async () => {
   const { api } = await renderCompose();
 
@@ -45,7 +56,7 @@ it('asks for the kind and the space when they are missing', async () => {
   await pressButton('Send');
 
   expect(screen.getByText('Choose how it feels.')).toBeOnTheScreen();
-  expect(screen.getByText("Choose the space you're in.")).toBeOnTheScreen();
+  expect(screen.getByText('Say where you are.')).toBeOnTheScreen();
 });
 
 it('sends for the space that is chosen from the sheet', async () => {

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import type { StackParams } from '~common/navigation/routes';
@@ -34,8 +35,11 @@ export function useDraftForm(params: ComposeParams) {
     onSubmit: async () => void dispatch(draftSubmitted()),
   });
 
-  useEffect(() => void dispatch(draftEdited(form.values)), [dispatch, form.values]);
-  useEffect(() => () => void dispatch(composerClosed()), [dispatch]);
+  // A closing screen unmounts after its animation, when the next one may already hold a draft.
+  useFocusEffect(useCallback(() => () => void dispatch(composerClosed()), [dispatch]));
+  useFocusEffect(
+    useCallback(() => void dispatch(draftEdited(form.values)), [dispatch, form.values])
+  );
 
   return form;
 }

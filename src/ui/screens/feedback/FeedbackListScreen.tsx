@@ -25,7 +25,9 @@ export function FeedbackListScreen({ navigation, route }: TabScreenProps<'Feedba
     <TabScreen
       title={t('feedback.title')}
       subtitle={joinDetails(
-        t('feedback.list.openCount', { count: openCount }),
+        openCount > 0
+          ? t('feedback.list.openCount', { count: openCount })
+          : t('feedback.list.noneOpen'),
         unreadCount > 0 && t('feedback.list.unreadCount', { count: unreadCount })
       )}
       trailing={

@@ -26,11 +26,15 @@
 
 .pill {
   display: inline-block;
+  width: max-content;
+  max-width: 12rem;
   padding: 2px 10px;
   border-radius: 999px;
   font-size: 0.8125rem;
   font-weight: 500;
-  white-space: nowrap;
+}
+:not(.actions) > .pill {
+  margin-right: 4px;
 }
 
 .banner {
@@ -38,6 +42,10 @@
   gap: 10px;
   padding: 12px 16px;
   border-radius: 12px;
+}
+.banner.fair {
+  background: var(--raised-surface);
+  box-shadow: inset 0 0 0 1px color-mix(in srgb, var(--fair) 45%, transparent);
 }
 .banner .icon {
   margin-top: 1px;
@@ -176,6 +184,9 @@
 .code-block {
   display: block;
   white-space: pre-wrap;
+}
+small + .pill {
+  margin-top: 4px;
 }
 .topics + .topics {
   margin-top: 6px;

@@ -85,6 +85,21 @@
   border-color: var(--poor);
   outline-color: var(--poor);
 }
+.field > select {
+  padding-right: 40px;
+  background-image: url('chevron.svg');
+  background-position: right 12px center;
+  background-size: 20px;
+  background-repeat: no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+:is(.field, .search) > :is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
+textarea::placeholder {
+  font-style: italic;
+}
 ::placeholder {
   color: var(--muted);
 }

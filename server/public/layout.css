@@ -51,6 +51,10 @@
 .sidebar:popover-open {
   display: flex;
 }
+/* A tap that dismisses the menu must not also press what lies under it. */
+.sidebar:popover-open + .page {
+  pointer-events: none;
+}
 .sidebar::backdrop {
   background: rgb(0 0 0 / 55%);
 }

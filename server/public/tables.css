@@ -54,6 +54,15 @@
   .table td {
     min-width: 6rem;
   }
+  .table td:has(.topics) {
+    width: 55%;
+  }
+  .table tr:has(code) td {
+    vertical-align: baseline;
+  }
+  .table tr:has(.topics) td:first-child {
+    width: 19%;
+  }
   .table :is(th, td):first-child {
     padding-left: var(--card-padding);
   }
@@ -63,6 +72,16 @@
 }
 
 @media (width < 45rem) {
+  /* Only the icon remains, so that the field has room for its placeholder. */
+  .search .button {
+    gap: 0;
+    padding: 0 11px;
+    font-size: 0;
+  }
+  .table:first-child tr:first-child {
+    padding-top: 0;
+    border: 0;
+  }
   .table thead {
     display: none;
   }

@@ -112,6 +112,10 @@ small {
 }
 code {
   font: 0.8125rem/1.5 var(--monospace);
+  word-break: break-all;
+}
+time {
+  white-space: nowrap;
 }
 a {
   color: var(--primary);

@@ -18,7 +18,9 @@ type AccountPage = ReturnType<AccountRegistry['listAccounts']>;
 
 function AccountName({ id, email, displayName }: UserRow) {
   const { path } = usePage();
-  if (displayName === null) return <RecordName name={email} href={`${path}/${id}/restore`} />;
+  const t = useTranslate(translateAccounts);
+  if (displayName === null)
+    return <RecordName name={email} href={`${path}/${id}/restore`} detail={t('restore')} />;
   return <RecordName name={displayName} href={`${path}/${id}/edit`} detail={email} />;
 }
 

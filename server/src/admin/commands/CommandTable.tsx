@@ -9,6 +9,15 @@ import { translateCommands } from './translations.js';
 
 const RESULT_TONES = { pending: 'cool', ok: 'good', timeout: 'fair', rejected: 'poor' } as const;
 
+const SKIP_REASONS = ['hub_offline', 'controller_offline', 'controller_fault'] as const;
+
+/** Any code other than a skip reason is the hub's own, and is shown as the hub sent it. */
+function ErrorCause({ errorCode }: { errorCode: string }) {
+  const t = useTranslate(translateCommands);
+  const skipReason = SKIP_REASONS.find(reason => reason === errorCode);
+  return <small>{skipReason ? t(skipReason) : errorCode}</small>;
+}
+
 export function CommandTable({ rows }: { rows: NamedCommand[] }) {
   const t = useTranslate(translateCommands);
   const getAuthor = ({ command, userName }: NamedCommand) =>
@@ -44,7 +53,7 @@ export function CommandTable({ rows }: { rows: NamedCommand[] }) {
           render: ({ command: { result, errorCode } }) => (
             <>
               <Pill tone={RESULT_TONES[result]} label={t(`result.${result}`)} />
-              {errorCode && <small>{errorCode}</small>}
+              {errorCode && <ErrorCause errorCode={errorCode} />}
             </>
           ),
         },

@@ -22,6 +22,9 @@ export const translateCommands = createTranslator({
     'result.ok': 'Confirmed',
     'result.timeout': 'No response',
     'result.rejected': 'Rejected',
+    hub_offline: 'Hub offline',
+    controller_offline: 'Controller offline',
+    controller_fault: 'Controller in fault',
   },
   ko: {
     description: '에어컨의 모든 변경 내역을 최신순으로 보여 줍니다({{timezone}} 기준).',
@@ -44,5 +47,8 @@ export const translateCommands = createTranslator({
     'result.ok': '완료',
     'result.timeout': '응답 없음',
     'result.rejected': '거부됨',
+    hub_offline: '허브 오프라인',
+    controller_offline: '컨트롤러 오프라인',
+    controller_fault: '컨트롤러 고장',
   },
 });

@@ -1,5 +1,4 @@
 import type { ErrorRequestHandler, Response } from 'express';
-import { MulterError } from 'multer';
 import type { Logger } from 'pino';
 
 import { toProblem } from '../../http/problemResponse.js';
@@ -29,8 +28,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       next(error);
     } else if (isCsrfError(error)) {
       sendErrorPage(response, 403, 'formExpired');
-    } else if (error instanceof MulterError) {
-      sendErrorPage(response, 413, 'tooLarge');
     } else {
       const { status, code, retryAfterSeconds } = toProblem(error, logger);
       if (retryAfterSeconds) response.set('retry-after', String(retryAfterSeconds));

@@ -16,9 +16,12 @@ export function getFormValues(request: Request): FormValues {
 }
 
 /** Returns a value as an input shows it. A missing or repeated field is empty. */
-export function getText(values: FormValues, name: string): string {
-  const value = values[name];
+export function toText(value: unknown): string {
   return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+}
+
+export function getText(values: FormValues, name: string): string {
+  return toText(values[name]);
 }
 
 /** Runs `submit`. If it rejects a field, the form is sent again with the typed values. */

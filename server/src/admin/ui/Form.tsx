@@ -16,7 +16,6 @@ interface FormProps {
   submitLabel: string;
   /** Defaults to the page's own path. */
   action?: string;
-  method?: 'get' | 'post';
   cancelHref?: string;
   isMultipart?: boolean;
   children: ComponentChildren;
@@ -24,18 +23,18 @@ interface FormProps {
 
 /** Fields inside it read their value and error from `state`. The server does all validation. */
 export function Form(props: FormProps) {
-  const { state, submitLabel, action, method = 'post', cancelHref, isMultipart, children } = props;
+  const { state, submitLabel, action, cancelHref, isMultipart, children } = props;
   const { path } = usePage();
   const t = useTranslate(translateUi);
   return (
     <form
       class="form"
-      method={method}
+      method="post"
       action={action ?? path}
       enctype={isMultipart ? 'multipart/form-data' : undefined}
       novalidate
     >
-      {method === 'post' && <CsrfInput />}
+      <CsrfInput />
       <FormContext.Provider value={state}>{children}</FormContext.Provider>
       <div class="actions">
         <SubmitButton label={submitLabel} variant="primary" />

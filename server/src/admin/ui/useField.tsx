@@ -2,7 +2,7 @@ import type { ComponentChildren } from 'preact';
 import { useContext, useId } from 'preact/hooks';
 
 import type { FieldErrorCode } from '../../fieldErrors.js';
-import { getText } from '../http/forms.js';
+import { toText } from '../http/forms.js';
 import { FormContext } from './Form.js';
 import { useTranslate } from './pageContext.js';
 import { translateUi } from './translations.js';
@@ -25,8 +25,8 @@ export function useField({ name, hint, errorMessages }: FieldProps) {
 
   return {
     id,
-    text: getText(values, name),
-    selectedValues: new Set([values[name]].flat().map(String)),
+    text: toText(values[name]),
+    selectedValues: new Set([values[name]].flat().map(toText)),
     controlProps: {
       name,
       'aria-invalid': error ? true : undefined,

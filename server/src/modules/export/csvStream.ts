@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import Papa from 'papaparse';
 
 import { formatTimestamp } from '../../validation.js';
-import { createLocalTimeFormatter } from './localTime.js';
+import { formatLocalTime } from './localTime.js';
 
 /** Small enough that reading and formatting one page holds the event loop for milliseconds. */
 export const EXPORT_PAGE_SIZE = 500;
@@ -26,13 +26,12 @@ const formatRows = (rows: Cell[][]) =>
   `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 
 async function* generateChunks({ headers, pages }: ExportTable, timeZone: string) {
-  const formatLocalTime = createLocalTimeFormatter(timeZone);
   // Without a BOM, Excel reads the file in the system's legacy encoding.
   yield Papa.BYTE_ORDER_MARK + formatRows([['localTime', 'utcTime', ...headers]]);
   for (const rows of pages) {
     if (rows.length > 0) {
       yield formatRows(
-        rows.map(([at, ...cells]) => [formatLocalTime(at), formatTimestamp(at), ...cells])
+        rows.map(([at, ...cells]) => [formatLocalTime(at, timeZone), formatTimestamp(at), ...cells])
       );
     }
     await setImmediate();

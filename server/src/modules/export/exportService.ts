@@ -8,7 +8,7 @@ import { rejectField } from '../registration/constraints.js';
 import type { Site } from '../sites/schemas.js';
 import { createCommandTable } from './commandExport.js';
 import { createCsvStream } from './csvStream.js';
-import { createLocalTimeFormatter, toTimeRange } from './localTime.js';
+import { formatLocalTime, toTimeRange } from './localTime.js';
 import { createReadingTable } from './readingExport.js';
 
 export const DATASETS = ['hourly', 'raw', 'commands'] as const;
@@ -23,7 +23,7 @@ export function createExportService(context: Context) {
   const { db, clock } = context;
 
   const formatDate = ({ timezone }: Site, epochMs: number) =>
-    createLocalTimeFormatter(timezone)(epochMs).slice(0, 'yyyy-mm-dd'.length);
+    formatLocalTime(epochMs, timezone).slice(0, 'yyyy-mm-dd'.length);
 
   /** The first day whose raw readings are all still kept. */
   const getFirstRawDate = (site: Site) => formatDate(site, getRetentionStart(context) + DAY_MS);

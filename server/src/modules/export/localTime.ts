@@ -6,15 +6,22 @@ export interface TimeRange {
   endAt: number;
 }
 
-/** Returns a function that formats a time as "2027-07-14 14:20:00", which spreadsheets parse. */
-export function createLocalTimeFormatter(timeZone: string): (epochMs: number) => string {
-  // Swedish is the locale whose short format is ISO 8601.
-  const format = new Intl.DateTimeFormat('sv-SE', {
-    timeZone,
-    dateStyle: 'short',
-    timeStyle: 'medium',
-  });
-  return epochMs => format.format(epochMs);
+/** Creating a format costs far more than using it. */
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Returns a time such as "2027-07-14 14:20:00", which spreadsheets parse. */
+export function formatLocalTime(epochMs: number, timeZone: string): string {
+  let format = formatsByTimeZone.get(timeZone);
+  if (!format) {
+    // Swedish is a locale whose short format is ISO 8601.
+    format = new Intl.DateTimeFormat('sv-SE', {
+      timeZone,
+      dateStyle: 'short',
+      timeStyle: 'medium',
+    });
+    formatsByTimeZone.set(timeZone, format);
+  }
+  return format.format(epochMs);
 }
 
 function getStartOfDay(isoDate: string, dayOffset: number, timeZone: string): number {

@@ -6,6 +6,8 @@ import { normalizeText } from '../registration/schemas.js';
 
 export const MAX_IMPORT_ROW_COUNT = 10_000;
 const MAX_ROWS_ABOVE_HEADER = 20;
+/** A spreadsheet's own limit. A longer row would take seconds to compare with the keywords. */
+const MAX_COLUMN_COUNT = 16_384;
 const DELIMITERS = [',', '\t', ';'];
 
 export interface ColumnDefinition<Field extends string = string> {
@@ -60,6 +62,7 @@ const matchesColumn = (header: string, { keywords }: ColumnDefinition) =>
 /** A title can contain any delimiter, so the right one is the one that yields the header. */
 function findHeader(text: string, columns: ColumnDefinition[]) {
   const isHeader = (cells: string[]) =>
+    cells.length <= MAX_COLUMN_COUNT &&
     columns.every(column => !column.isRequired || cells.some(cell => matchesColumn(cell, column)));
 
   for (const delimiter of DELIMITERS) {
@@ -103,7 +106,7 @@ export function parseTable<Field extends string>(
   input: string,
   columns: ColumnDefinition<Field>[]
 ) {
-  const text = input.replace(/\r\n?/g, '\n');
+  const text = input.trimEnd().replace(/\r\n?/g, '\n');
   const header = findHeader(text, columns);
 
   const fieldIndexes = columns.map(column => {

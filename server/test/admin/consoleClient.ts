@@ -11,6 +11,11 @@ export function readCode(mail) {
   return /\d{6}/.exec(mail.text)[0];
 }
 
+/** Returns a cell's text, with each line of detail on a line of its own. */
+function readLines(cell) {
+  return parse(cell.innerHTML.replaceAll('<small>', '\n<small>')).text.trim();
+}
+
 /** Returns what a browser would send for `form` without any input from the user. */
 function readFormValues(form) {
   const values = {};
@@ -19,7 +24,7 @@ function readFormValues(form) {
     if (control.tagName === 'SELECT') {
       values[name] = control.querySelector('[selected]')?.getAttribute('value') ?? '';
     } else if (control.tagName === 'TEXTAREA') {
-      values[name] = control.text.replace(/^\n/, '');
+      values[name] = control.text;
     } else if (type === 'checkbox') {
       if (control.hasAttribute('checked')) values[name] = [...(values[name] ?? []), value];
     } else if (type !== 'file' && (type !== 'radio' || control.hasAttribute('checked'))) {
@@ -54,9 +59,7 @@ export function createBrowser(url, headers = {}) {
         return document.getElementById(messagesId).querySelector('.field-error')?.text;
       },
       listRows: () =>
-        main
-          .querySelectorAll('tbody tr')
-          .map(row => row.querySelectorAll('td').map(cell => cell.structuredText)),
+        main.querySelectorAll('tbody tr').map(row => row.querySelectorAll('td').map(readLines)),
       followLink: label =>
         openPage(main.querySelectorAll('a').find(link => link.text === label).attributes.href),
       /** Submits the page's first form, with `changes` typed in. A Buffer is sent as a file. */
@@ -118,4 +121,12 @@ export async function startConsole(serverOptions) {
   const office = createOffice(server);
   const browser = await signInAdministrator(server);
   return { ...office, server, browser, sitePath: `/admin/sites/${office.site.id}` };
+}
+
+/** Returns the id and secret on a hub's page. `secret` is undefined once it is no longer shown. */
+export function readHubCredentials(page) {
+  const secretCard = page.document
+    .querySelectorAll('.card')
+    .find(card => card.text.includes('Copy the secret now'));
+  return { id: page.path.split('/').at(-1), secret: secretCard?.querySelector('code').text };
 }

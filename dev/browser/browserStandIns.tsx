@@ -15,12 +15,14 @@ import { SystemSettings } from './SystemSettings';
 /** Returns device services that work in a browser, and the system UI that they draw. */
 export async function createBrowserStandIns(storage: StorageService, permissionRows: ReactNode) {
   const grantedPermissions = await loadDevSetting<Permission[]>(storage, 'grantedPermissions', []);
-  const settingsRequests = createEmitter<void>();
+  const settingsRequests = createEmitter<undefined>();
   const push = createFakePush();
   const notificationPresenter = createFakeNotificationPresenter();
 
   const services: DeviceServices = {
-    permissions: createBrowserPermissions(grantedPermissions, settingsRequests.emit),
+    permissions: createBrowserPermissions(grantedPermissions, () =>
+      settingsRequests.emit(undefined)
+    ),
     push,
     notificationPresenter,
     picker: browserPicker,

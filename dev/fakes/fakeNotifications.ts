@@ -25,7 +25,7 @@ export function createFakePush() {
 }
 
 export function createFakeNotificationPresenter() {
-  const changes = createEmitter<void>();
+  const changes = createEmitter<undefined>();
   const fake = {
     channelName: null as string | null,
     badgeCount: 0,
@@ -36,14 +36,14 @@ export function createFakeNotificationPresenter() {
     },
     async present(notification: Notification) {
       fake.notifications = [...fake.notifications, notification];
-      changes.emit();
+      changes.emit(undefined);
     },
     async setBadgeCount(count: number) {
       fake.badgeCount = count;
     },
     async dismissAll() {
       fake.notifications = [];
-      changes.emit();
+      changes.emit(undefined);
     },
   };
   return fake;

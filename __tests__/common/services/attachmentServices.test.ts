@@ -8,7 +8,7 @@ import { attachmentFileService } from '~common/services/attachmentFileService';
 import { pickerService } from '~common/services/pickerService';
 import { createLocalAttachment } from '~dev/feedbackFactories';
 
-import { File, fileSizes } from '../../support/mockFileSystem';
+import { File, fileSizes, Paths } from '../../support/mockFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../support/mockFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -46,7 +46,7 @@ function mockHeicPhoto(uprightSize = { width: 6048, height: 8064 }) {
 }
 
 function mockDocument() {
-  const uri = 'file:///cache/DocumentPicker/1.bin';
+  const uri = `${Paths.cache.uri}/DocumentPicker/1.bin`;
   fileSizes.set(uri, 2048);
   getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: '온도 기록.bin' }] });
 }

@@ -9,6 +9,7 @@ import { toProblem } from '../http/problemResponse.js';
 import type { Session } from '../modules/auth/sessionService.js';
 import { feedbackDraftSchema, type FeedbackSendResult } from '../modules/feedback/schemas.js';
 import { parseInput } from '../validation.js';
+import { coalesceWrites } from './coalesceWrites.js';
 import { forwardEvents } from './forwardEvents.js';
 import { limitBacklog } from './limitBacklog.js';
 import { getManagerRoom, getSessionRoom, getSiteRoom, getUserRoom } from './rooms.js';
@@ -60,6 +61,8 @@ export function createRealtimeServer(context: Context, services: Services) {
     start(httpServer: HttpServer, middleware: RequestHandler[]): void {
       io.attach(httpServer);
       middleware.forEach(handler => io.engine.use(handler));
+      io.engine.on('connection', limitBacklog);
+      io.engine.on('connection', coalesceWrites);
 
       const sessionBySocket = new WeakMap<ClientSocket, Session>();
       io.use((socket, next) => {
@@ -75,7 +78,6 @@ export function createRealtimeServer(context: Context, services: Services) {
       io.on('connection', socket => {
         const session = sessionBySocket.get(socket);
         if (session) registerSocket(socket, session);
-        limitBacklog(socket.conn);
       });
       forwardEvents(context.events, io);
     },

@@ -1,14 +1,11 @@
 import type { Server } from 'socket.io';
 
 import type { EventBus } from '../eventBus.js';
-import { coalesceWrites } from './coalesceWrites.js';
 import { getManagerRoom, getSessionRoom, getSiteRoom, getUserRoom } from './rooms.js';
 import type { ClientEvents, ServerEvents } from './schemas.js';
 
 /** Sends each bus event to the sockets that may see it. */
 export function forwardEvents(events: EventBus, io: Server<ClientEvents, ServerEvents>): void {
-  io.engine.on('connection', coalesceWrites);
-
   events.subscribe('latestReadingChanged', ({ siteId, reading }) => {
     io.to(getSiteRoom(siteId)).emit('reading', reading);
   });

@@ -25,10 +25,19 @@ const MERGE_HOUR = `
 function summarizeHour(readings: TimedValues[]): (number | null)[] {
   const summary: (number | null)[] = [];
   for (const metric of METRICS) {
-    const values = readings.map(reading => reading[metric]).filter(value => value !== null);
-    const sum = values.reduce((total, value) => total + value, 0);
-    if (values.length === 0) summary.push(null, null, 0, 0);
-    else summary.push(Math.min(...values), Math.max(...values), sum, values.length);
+    let min = Infinity;
+    let max = -Infinity;
+    let sum = 0;
+    let count = 0;
+    for (const { [metric]: value } of readings) {
+      if (value === null) continue;
+      min = Math.min(min, value);
+      max = Math.max(max, value);
+      sum += value;
+      count += 1;
+    }
+    if (count === 0) summary.push(null, null, 0, 0);
+    else summary.push(min, max, sum, count);
   }
   return summary;
 }

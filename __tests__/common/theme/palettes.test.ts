@@ -3,7 +3,7 @@ import { darkPalette, lightPalette } from '~common/theme/palettes';
 
 const MIN_CONTRAST = 4.5;
 const TONES = ['primary', 'heat', 'dry', 'fan', 'good', 'fair', 'poor', 'muted'] as const;
-const BACKGROUNDS = ['gradientStart', 'gradientEnd', 'surface', 'raisedSurface'];
+const BACKGROUNDS = ['gradientStart', 'gradientEnd', 'surface', 'raisedSurface', 'tonalButton'];
 
 /** Relative luminance as WCAG 2 defines it. */
 function getLuminance(color) {

@@ -3,6 +3,7 @@ export const darkPalette = {
   gradientEnd: '#1D2748',
   surface: '#273152',
   raisedSurface: '#333F66',
+  tonalButton: '#333F66',
   border: '#FFFFFF14',
   text: '#F4F7FD',
   muted: '#AEB9D6',
@@ -25,6 +26,8 @@ export const lightPalette: Palette = {
   gradientEnd: '#E2EAF8',
   surface: '#FFFFFF',
   raisedSurface: '#EDF2FA',
+  // `raisedSurface` equals the light gradient, so a button of that colour looks disabled.
+  tonalButton: '#D9E7F8',
   border: '#171C2E17',
   text: '#171C2E',
   muted: '#525F85',

@@ -3,7 +3,10 @@ import { createAction } from '@reduxjs/toolkit';
 import type { FeedbackPage } from '~common/api/types';
 import type { SiteRecords } from '~features/Site/siteRecords';
 
-export type FeedbackSummary = Pick<FeedbackPage, 'openCount' | 'oldestOpenAt' | 'unreadCount'>;
+export interface FeedbackSummary extends Pick<FeedbackPage, 'oldestOpenAt' | 'unreadCount'> {
+  /** Null until the summary has loaded. */
+  openCount: number | null;
+}
 
 export interface CachedSite {
   records: SiteRecords;

@@ -33,7 +33,7 @@ interface LoadedPage {
 const EMPTY_LIST: ThreadList = { ids: null, nextCursor: null, pendingRequest: null, error: null };
 
 const initialState: ThreadsState = {
-  summary: { openCount: 0, oldestOpenAt: null, unreadCount: 0 },
+  summary: { openCount: null, oldestOpenAt: null, unreadCount: 0 },
   entities: {},
   lists: { all: EMPTY_LIST, open: EMPTY_LIST, resolved: EMPTY_LIST, dismissed: EMPTY_LIST },
   activeFilter: null,

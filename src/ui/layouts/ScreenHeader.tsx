@@ -7,7 +7,11 @@ import { AppText } from '~ui/presentation/AppText';
 import { Row } from './Row';
 
 // The header does not scroll, so at 200% it would take a third of a small screen.
-const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+const MAX_FONT_SCALE = 1.3;
+
+// A longer title is set smaller: truncation would cut the end, where "AC 1" and "AC 2" differ.
+const MAX_FULL_SIZE_LENGTH = 26;
+const LONG_TITLE_VARIANTS = { title: 'header', header: 'label' } as const;
 
 interface ScreenHeaderProps {
   title: string;
@@ -26,15 +30,27 @@ export function ScreenHeader({
   trailing,
   style,
 }: ScreenHeaderProps) {
+  const isLong = title.length > MAX_FULL_SIZE_LENGTH;
+
   return (
     <Row gap={spacing.xs} style={[styles.header, style]}>
       {leading}
       <View style={styles.titles}>
-        <AppText role="heading" variant={titleVariant} {...TEXT_LIMITS}>
+        <AppText
+          role="heading"
+          variant={isLong ? LONG_TITLE_VARIANTS[titleVariant] : titleVariant}
+          numberOfLines={isLong ? 3 : 2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="muted" {...TEXT_LIMITS}>
+          <AppText
+            variant="secondary"
+            color="muted"
+            numberOfLines={isLong ? 1 : 2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -1,5 +1,4 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import type { ForegroundColor, Tone } from '~common/theme/palettes';
 import { DISABLED_OPACITY, sizes, spacing } from '~common/theme/tokens';
@@ -7,6 +6,7 @@ import { useAppTheme } from '~common/theme/useAppTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 export interface ButtonProps {
@@ -42,7 +42,7 @@ export function Button({
     tonal: {
       labelColor: 'text',
       surface: {
-        backgroundColor: colors.raisedSurface,
+        backgroundColor: colors.tonalButton,
         borderColor: colors.border,
         borderWidth: 1,
       },
@@ -67,7 +67,7 @@ export function Button({
         style,
       ]}
     >
-      {loading && <ActivityIndicator aria-hidden size={18} color={colors[iconColor]} />}
+      {loading && <Spinner aria-hidden color={iconColor} />}
       {icon && !loading && <Icon name={icon} size={18} color={iconColor} />}
       <AppText
         variant={compact ? 'smallLabel' : 'label'}

@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   tone?: Tone;
   title: string;

@@ -7,9 +7,14 @@ import { useAppTheme } from '~common/theme/useAppTheme';
 import type { Appearance } from './appearances';
 import { Icon } from './Icon';
 
+export const ICON_CIRCLE_SIZE = 36;
 const ICON_SIZE_RATIO = 0.56;
 
-export function IconCircle({ icon, tone, size = 36 }: Appearance & { size?: number }) {
+export function IconCircle({
+  icon,
+  tone,
+  size = ICON_CIRCLE_SIZE,
+}: Appearance & { size?: number }) {
   const { colors } = useAppTheme();
   return (
     <View

@@ -1,8 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createReadingEvent, createSite, createUnit, createUser } from '~dev/factories';
-import { createSuccess } from '~dev/fakes/fakeApi';
+import {
+  createDevice,
+  createReadingEvent,
+  createSite,
+  createUnit,
+  createUser,
+} from '~dev/factories';
+import { createFailure, createSuccess } from '~dev/fakes/fakeApi';
 import { createFakeServices } from '~dev/fakes/fakeServices';
 import { createMonitoredSpaces } from '~dev/monitoringFactories';
 
@@ -81,6 +87,25 @@ describe('DashboardScreen', () => {
       { name: 'Sales', sensor: { status: 'offline' } },
     ]);
     expect(getCard(/Faults/)).toHaveTextContent(/Faults1deviceLounge sensor · E5/);
+  });
+
+  it('opens the offline devices from the Faults card when none is in fault', async () => {
+    await renderDashboard([{ name: 'Sales', sensor: { status: 'offline' } }]);
+    fireEvent.press(screen.getByText('1 offline'));
+    expect(await screen.findByText('Sales sensor')).toBeOnTheScreen();
+  });
+
+  it('names a hub that is offline', async () => {
+    const hub = createDevice({ kind: 'hub', name: 'Main hub', spaceId: null, status: 'offline' });
+    await renderApp(createFakeServices({ devices: [hub] }));
+    expect(screen.getByText('Main hub is offline')).toBeOnTheScreen();
+  });
+
+  it('shows a dash, not zero, when the open feedback count fails to load', async () => {
+    const services = createFakeServices();
+    services.api.setHandler('GET /feedback', () => createFailure('internal_error'));
+    await renderApp(services);
+    expect(getCard(/Open feedback/)).toHaveTextContent(/Open feedback–/);
   });
 
   it('shows how long the oldest open feedback has waited', async () => {

@@ -105,7 +105,7 @@ it('disables Send with its reason while offline', async () => {
   act(() => network.emit(false));
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  expect(screen.getByText(/You can send this once you're connected/)).toBeOnTheScreen();
+  expect(screen.getByText(/You can send this when you're back online/)).toBeOnTheScreen();
 });
 
 it('shows the upload progress', async () => {

@@ -16,7 +16,7 @@ export function LoadErrorRow({ title, errorCode, onRetry }: LoadErrorRowProps) {
   const { t } = useTranslation();
   return (
     <ListRow
-      leading={<IconCircle icon="alert-circle-outline" tone="poor" />}
+      leading={<IconCircle icon="cloud-alert-outline" tone="fair" />}
       title={title}
       subtitle={getErrorMessage(t, errorCode)}
       control={

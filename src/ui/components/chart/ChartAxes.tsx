@@ -9,7 +9,7 @@ import type { TimeTick, ValueAxis } from '~features/Readings/chartAxes';
 
 const LABEL_FONT_SIZE = 11;
 const LABEL_GAP = 6;
-const TIME_LABEL_HALF_WIDTH = 22;
+const TIME_LABEL_HALF_WIDTH = 20;
 
 export interface ChartScales {
   scaleX: ScaleLinear<number, number>;
@@ -26,6 +26,9 @@ interface ChartAxesProps extends ChartScales {
 export function ChartAxes({ scaleX, scaleY, gridLines, timeTicks, width, height }: ChartAxesProps) {
   const { colors } = useAppTheme();
   const [left = 0, right = 0] = scaleX.range();
+  const visibleTimeTicks = timeTicks.filter(
+    ({ atMs }) => scaleX(atMs) + TIME_LABEL_HALF_WIDTH <= width
+  );
   const labelProps = {
     fill: colors.muted,
     fontFamily: fontFamilies.regular,
@@ -47,11 +50,11 @@ export function ChartAxes({ scaleX, scaleY, gridLines, timeTicks, width, height 
           </Text>
         </G>
       ))}
-      {timeTicks.map(({ atMs, label }) => (
+      {visibleTimeTicks.map(({ atMs, label }) => (
         <Text
           key={atMs}
           {...labelProps}
-          x={Math.min(scaleX(atMs), width - TIME_LABEL_HALF_WIDTH)}
+          x={scaleX(atMs)}
           y={height - LABEL_GAP / 2}
           textAnchor="middle"
         >

@@ -1,14 +1,16 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { compareFloors } from '~common/format/floors';
-import { spacing } from '~common/theme/tokens';
-import { selectFilteredSpaces } from '~features/Monitoring/spaceSelectors';
+import { groupByFloor } from '~common/format/floors';
+import { joinDetails } from '~common/format/joinDetails';
+import { sizes, spacing } from '~common/theme/tokens';
+import { selectFilteredSpaces, type SpaceLabel } from '~features/Monitoring/spaceSelectors';
+import { NoMatchingSpaces } from '~ui/components/spaces/NoMatchingSpaces';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
-import { AppText } from '~ui/presentation/AppText';
 import { BottomSheet } from '~ui/presentation/BottomSheet';
+import { GroupedList } from '~ui/presentation/GroupedList';
 import { Icon } from '~ui/presentation/Icon';
 import { ListRow } from '~ui/presentation/ListRow';
 import { SearchField } from '~ui/presentation/SearchField';
@@ -24,6 +26,11 @@ function SpaceOptions({ selectedId, onSelect }: SpaceOptionsProps) {
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const spaces = useAppSelector(state => selectFilteredSpaces(state, { query }), shallowEqual);
+  const sections = useMemo(
+    () =>
+      groupByFloor(spaces).map(({ floor, items }) => ({ key: floor, label: floor, data: items })),
+    [spaces]
+  );
 
   return (
     <View style={[styles.options, { height }]}>
@@ -31,35 +38,29 @@ function SpaceOptions({ selectedId, onSelect }: SpaceOptionsProps) {
         <SearchField
           value={query}
           onChangeText={setQuery}
-          placeholder={t('feedback.compose.searchSpaces')}
+          placeholder={t('monitoring.spaces.search')}
         />
       </View>
-      <FlatList
+      <GroupedList<SpaceLabel>
         role="radiogroup"
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        data={[...spaces].sort((first, second) => compareFloors(first.floor, second.floor))}
+        sections={sections}
         extraData={selectedId}
-        renderItem={({ item }) => (
+        renderRow={({ id, name, floor }) => (
           <ListRow
             role="radio"
-            aria-checked={item.id === selectedId}
-            title={item.name}
-            titleColor={item.id === selectedId ? 'primary' : 'text'}
-            subtitle={item.floor}
-            trailing={item.id === selectedId && <Icon name="check" size={22} color="primary" />}
+            aria-label={joinDetails(name, floor)}
+            aria-checked={id === selectedId}
+            title={name}
+            titleColor={id === selectedId ? 'primary' : 'text'}
+            trailing={id === selectedId && <Icon name="check" size={22} color="primary" />}
             onPress={() => {
               Keyboard.dismiss();
-              onSelect(item.id);
+              onSelect(id);
             }}
             style={styles.row}
           />
         )}
-        ListEmptyComponent={
-          <AppText color="muted" centered style={styles.empty}>
-            {t('feedback.compose.noSpaces')}
-          </AppText>
-        }
+        ListEmptyComponent={<NoMatchingSpaces filter={{ query }} onReset={() => setQuery('')} />}
       />
     </View>
   );
@@ -82,6 +83,5 @@ export function SpacePickerSheet({ visible, onDismiss, ...optionsProps }: SpaceP
 const styles = StyleSheet.create({
   options: { flexShrink: 1, gap: spacing.xs },
   search: { paddingHorizontal: spacing.screen },
-  row: { paddingHorizontal: spacing.screen + 2, paddingVertical: spacing.sm },
-  empty: { padding: spacing.xl },
+  row: { minHeight: sizes.button },
 });

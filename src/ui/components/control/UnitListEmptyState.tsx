@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '~ui/presentation/EmptyState';
 
-const ICONS = { noUnits: 'air-conditioner', noMatches: 'magnify', noneRunning: 'power' } as const;
+const ICONS = { noMatches: 'magnify', noneRunning: 'power' } as const;
 
 interface UnitListEmptyStateProps {
   reason: keyof typeof ICONS;
-  onShowAll?: () => void;
+  onShowAll: () => void;
 }
 
 export function UnitListEmptyState({ reason, onShowAll }: UnitListEmptyStateProps) {
@@ -16,7 +16,7 @@ export function UnitListEmptyState({ reason, onShowAll }: UnitListEmptyStateProp
       icon={ICONS[reason]}
       title={t(`control.empty.${reason}.title`)}
       message={t(`control.empty.${reason}.message`)}
-      action={onShowAll && { label: t('control.showAll'), variant: 'tonal', onPress: onShowAll }}
+      action={{ label: t('control.showAll'), variant: 'tonal', onPress: onShowAll }}
     />
   );
 }

@@ -11,7 +11,7 @@ export const OUTCOME_APPEARANCES: Record<OutcomeCategory, Appearance> = {
 };
 
 export const UNAVAILABLE_APPEARANCES: Record<UnavailableReason, Appearance> = {
-  hub_offline: { icon: 'lan-disconnect', tone: 'muted' },
+  hub_offline: { icon: 'router-wireless-off', tone: 'muted' },
   controller_offline: DEVICE_STATUS_APPEARANCES.offline,
   controller_fault: DEVICE_STATUS_APPEARANCES.fault,
 };

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '~common/theme/tokens';
 import { selectSpaceCount } from '~features/Monitoring/spaceSelectors';
+import { HubOfflineNotice } from '~ui/components/site/HubOfflineNotice';
 import { NoSpacesState } from '~ui/components/site/NoSpacesState';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { useColumnCount } from '~ui/hooks/useColumnCount';
@@ -28,6 +29,7 @@ export function DashboardCards() {
   if (spaceCount === 0) return <NoSpacesState />;
   return (
     <>
+      <HubOfflineNotice />
       <Card style={styles.climate}>
         <SiteAverages />
         {showsTiles && <SpaceGrid />}

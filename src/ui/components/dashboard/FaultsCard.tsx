@@ -12,9 +12,14 @@ export function FaultsCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const devices = useAppSelector(state => selectDevicesByStatus(state, 'fault'), shallowEqual);
+  const offlineCount = useAppSelector(state => selectDevicesByStatus(state, 'offline').length);
   const [firstDevice] = devices;
+  // An offline device cannot report a fault, so "None reported" would suggest that all is well.
+  const hasOnlyOfflineDevices = !firstDevice && offlineCount > 0;
 
   function describeFaults() {
+    if (hasOnlyOfflineDevices)
+      return t('monitoring.dashboard.offlineDevices', { count: offlineCount });
     if (!firstDevice) return t('monitoring.dashboard.noFaults');
     if (devices.length === 1) return joinDetails(firstDevice.name, firstDevice.faultCode);
     return t('monitoring.dashboard.moreFaults', {
@@ -31,7 +36,9 @@ export function FaultsCard() {
       value={formatNumber(devices.length)}
       unit={t('monitoring.dashboard.devices', { count: devices.length })}
       detail={describeFaults()}
-      onPress={() => navigation.navigate('DeviceList', { filter: 'fault' })}
+      onPress={() =>
+        navigation.navigate('DeviceList', { filter: hasOnlyOfflineDevices ? 'offline' : 'fault' })
+      }
     />
   );
 }

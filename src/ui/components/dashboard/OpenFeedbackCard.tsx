@@ -26,9 +26,9 @@ export function OpenFeedbackCard() {
   return (
     <Card padded={false}>
       <ListRow
-        leading={<IconCircle icon="message-text" tone={openCount > 0 ? 'heat' : 'muted'} />}
+        leading={<IconCircle icon="message-text" tone={openCount ? 'heat' : 'muted'} />}
         title={t('monitoring.dashboard.openFeedback')}
-        subtitle={subtitle}
+        subtitle={openCount === null ? undefined : subtitle}
         trailing={<MetricValue value={formatNumber(openCount)} />}
         showChevron
         onPress={() => navigation.navigate('Tabs', { screen: 'FeedbackList' })}

@@ -14,9 +14,8 @@ export function SiteStatusLine() {
 
   return (
     <>
-      {t('monitoring.spaceCount', { count: spaceCount })}
-      {' · '}
-      {isLive && <Icon name="circle-medium" color="good" size={13} />}
+      {t('monitoring.spaceCount', { count: spaceCount })}{' '}
+      {isLive ? <Icon name="circle-medium" color="good" size={13} /> : '· '}
       {t(`monitoring.dashboard.${isLive ? 'live' : inactiveStatus}`)}
     </>
   );

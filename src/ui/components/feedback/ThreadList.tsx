@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -9,14 +10,15 @@ import { type ListRequest, listRequested } from '~features/Feedback/threadsSlice
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { useNow } from '~ui/hooks/useNow';
 import { scrollContentProps } from '~ui/layouts/scrollContentProps';
+import { LoadErrorNotice } from '~ui/presentation/LoadErrorNotice';
 import { PullToRefresh } from '~ui/presentation/PullToRefresh';
 import { ListSkeleton } from '~ui/presentation/Skeleton';
 
-import { LoadErrorNotice } from './LoadErrorNotice';
 import { ThreadListPlaceholder } from './ThreadListPlaceholder';
 import { ThreadRow } from './ThreadRow';
 
 export function ThreadList({ filter }: { filter: ThreadFilter }) {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const nowMs = useNow();
   const listRef = useRef<FlatList<string>>(null);
@@ -37,7 +39,8 @@ export function ThreadList({ filter }: { filter: ThreadFilter }) {
     if (!error) return nextCursor ? <ListSkeleton rowCount={1} rowHeight={124} /> : null;
     return (
       <LoadErrorNotice
-        error={error}
+        title={t('feedback.list.loadFailed')}
+        errorCode={error.code}
         onRetry={() => requestList(nextCursor ? 'nextPage' : 'load')}
       />
     );

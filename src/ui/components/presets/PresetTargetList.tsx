@@ -8,8 +8,8 @@ import { filterBySearch } from '~common/format/search';
 import { spacing } from '~common/theme/tokens';
 import type { SpaceWithUnits } from '~features/Commands/unitListSelectors';
 import { OfflineNotice } from '~ui/components/control/OfflineNotice';
+import { NoMatchingSpaces } from '~ui/components/spaces/NoMatchingSpaces';
 import type { Selection } from '~ui/hooks/useSelection';
-import { EmptyState } from '~ui/presentation/EmptyState';
 import { GroupedList } from '~ui/presentation/GroupedList';
 import { SearchField } from '~ui/presentation/SearchField';
 
@@ -59,21 +59,11 @@ export function PresetTargetList({ spaces, selection }: PresetTargetListProps) {
           <SearchField
             value={query}
             onChangeText={setQuery}
-            placeholder={t('control.presets.search')}
+            placeholder={t('monitoring.spaces.search')}
           />
         </View>
       }
-      ListEmptyComponent={
-        <EmptyState
-          icon="magnify"
-          title={t('control.presets.noMatches')}
-          action={{
-            label: t('control.presets.showAll'),
-            variant: 'tonal',
-            onPress: () => setQuery(''),
-          }}
-        />
-      }
+      ListEmptyComponent={<NoMatchingSpaces filter={{ query }} onReset={() => setQuery('')} />}
     />
   );
 }

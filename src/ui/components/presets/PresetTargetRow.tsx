@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { joinDetails } from '~common/format/joinDetails';
 import type { SpaceWithUnits } from '~features/Commands/unitListSelectors';
@@ -7,7 +8,7 @@ import { useAppSelector } from '~ui/hooks/useAppSelector';
 import type { Selection } from '~ui/hooks/useSelection';
 import { CheckboxRow } from '~ui/presentation/CheckboxRow';
 import type { IconName } from '~ui/presentation/Icon';
-import { IconCircle } from '~ui/presentation/IconCircle';
+import { ICON_CIRCLE_SIZE, IconCircle } from '~ui/presentation/IconCircle';
 
 /** One space or, with an `icon`, a floor or the whole site. */
 export interface PresetTarget {
@@ -34,7 +35,7 @@ export function PresetTargetRow({ target, selection }: PresetTargetRowProps) {
 
   return (
     <CheckboxRow
-      leading={icon && <IconCircle icon={icon} tone="primary" />}
+      leading={icon ? <IconCircle icon={icon} tone="primary" /> : <View style={styles.indent} />}
       title={title}
       subtitle={joinDetails(
         t('control.unitCount', { count: unitCount }),
@@ -45,3 +46,5 @@ export function PresetTargetRow({ target, selection }: PresetTargetRowProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({ indent: { width: ICON_CIRCLE_SIZE } });

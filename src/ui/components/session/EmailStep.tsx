@@ -63,10 +63,12 @@ export function EmailStep() {
           </AppText>
         </View>
         <View style={styles.form}>
-          <AppText role="heading" variant="headline">
-            {t('session.email.title')}
-          </AppText>
-          <AppText color="muted">{t('session.email.hint')}</AppText>
+          <View style={styles.heading}>
+            <AppText role="heading" variant="headline">
+              {t('session.email.title')}
+            </AppText>
+            <AppText color="muted">{t('session.email.hint')}</AppText>
+          </View>
           <TextField
             label={t('session.email.label')}
             placeholder={t('session.email.placeholder')}
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.lg,
   },
+  heading: { gap: spacing.xs, marginBottom: spacing.sm },
   form: { gap: spacing.gap },
 });

@@ -18,7 +18,7 @@ export function SignInErrorNotice({ error }: { error: ApiError }) {
   return (
     <Notice
       icon={error.code === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
-      tone="fair"
+      tone={error.code === 'offline' ? 'fair' : 'poor'}
       message={getErrorMessage(t, error.code)}
     />
   );

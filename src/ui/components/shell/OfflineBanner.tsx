@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatTimestamp } from '~common/format/times';
-import { getTintColor } from '~common/theme/colorMixing';
+import { applyOpacity } from '~common/theme/colorMixing';
 import { radius, spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { selectSiteUpdatedAtMs } from '~features/Site/siteSelectors';
@@ -36,7 +36,11 @@ export function OfflineBanner() {
       gap={spacing.sm}
       style={[
         styles.banner,
-        { marginTop: insets.top + spacing.sm, backgroundColor: getTintColor(colors, 'fair') },
+        {
+          marginTop: insets.top + spacing.sm,
+          backgroundColor: colors.surface,
+          borderColor: applyOpacity(colors.fair, 0.5),
+        },
       ]}
     >
       <Icon name="cloud-off-outline" size={18} color="fair" />
@@ -44,7 +48,7 @@ export function OfflineBanner() {
         {title}
       </AppText>
       {updatedAtMs !== null && (
-        <AppText variant="secondary" color="fair" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="secondary" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('shell.offline.lastUpdated', {
             time: formatTimestamp(updatedAtMs, nowMs, timeLocale),
           })}
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
+    borderWidth: 1,
   },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Metric } from '~common/api/types';
 import { joinDetails } from '~common/format/joinDetails';
@@ -9,6 +9,7 @@ import { sizes, spacing } from '~common/theme/tokens';
 import { useSpace } from '~ui/hooks/useSpace';
 import { AppText } from '~ui/presentation/AppText';
 import { Card } from '~ui/presentation/Card';
+import { Icon } from '~ui/presentation/Icon';
 
 const METRICS: Metric[] = ['tempC', 'humidityPct', 'co2Ppm'];
 
@@ -28,12 +29,15 @@ export function CurrentReadings({ spaceId }: { spaceId: string }) {
 
   return (
     <Card onPress={() => navigation.navigate('SpaceDetail', { spaceId })} style={styles.card}>
-      <AppText variant="secondary" color="muted">
-        {t('feedback.thread.now')}
-      </AppText>
-      <AppText variant="label" color={summary ? 'text' : 'muted'}>
-        {summary || t('feedback.thread.noLiveReading')}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="secondary" color="muted">
+          {t('feedback.thread.now')}
+        </AppText>
+        <AppText variant="label" color={summary ? 'text' : 'muted'}>
+          {summary || t('feedback.thread.noLiveReading')}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" size={22} color="muted" />
     </Card>
   );
 }
@@ -41,14 +45,19 @@ export function CurrentReadings({ spaceId }: { spaceId: string }) {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.gap,
     minHeight: sizes.touchTarget,
     marginHorizontal: spacing.screen,
     marginBottom: spacing.gap,
     paddingVertical: spacing.sm,
+    paddingRight: spacing.sm,
+  },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.gap,
   },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
 import type { Attachment } from '~common/api/types';
@@ -12,6 +11,7 @@ import { selectConversation } from '~features/Feedback/feedbackSelectors';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { Icon } from '~ui/presentation/Icon';
 import { ListRow } from '~ui/presentation/ListRow';
+import { Spinner } from '~ui/presentation/Spinner';
 
 export function FileAttachment({ feedbackId, file }: { feedbackId: string; file: Attachment }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function FileAttachment({ feedbackId, file }: { feedbackId: string; file:
         subtitleColor={hasFailed ? 'poor' : 'muted'}
         trailing={
           status === 'pending' ? (
-            <ActivityIndicator aria-hidden size={20} />
+            <Spinner aria-hidden />
           ) : (
             <Icon name="export-variant" color="muted" />
           )

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
 import { sizes, spacing } from '~common/theme/tokens';
@@ -15,6 +14,7 @@ import { FieldError } from '~ui/components/feedback/FieldError';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { AppText } from '~ui/presentation/AppText';
 import { IconButton } from '~ui/presentation/IconButton';
+import { Spinner } from '~ui/presentation/Spinner';
 
 export function ReplyBar({ feedbackId }: { feedbackId: string }) {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function ReplyBar({ feedbackId }: { feedbackId: string }) {
           style={[styles.input, { color: colors.text }]}
         />
         {isSending ? (
-          <ActivityIndicator aria-label={t('common.loading')} size={20} style={styles.spinner} />
+          <Spinner aria-label={t('common.loading')} style={styles.spinner} />
         ) : (
           <IconButton
             icon="send"

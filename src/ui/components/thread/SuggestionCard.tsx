@@ -32,7 +32,9 @@ export function SuggestionCard({ suggestion, children }: SuggestionCardProps) {
         </AppText>
       </Row>
       <SuggestedChange current={suggestion.current} proposed={suggestion.proposed} />
-      <AppText color="muted">{suggestion.reason}</AppText>
+      <AppText color="muted" style={styles.reason}>
+        {suggestion.reason}
+      </AppText>
       {suggestion.warnings.map(({ code, text }) => (
         <Row
           key={code}
@@ -53,6 +55,7 @@ export function SuggestionCard({ suggestion, children }: SuggestionCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap, padding: spacing.screen },
+  reason: { marginBottom: spacing.xs },
   warning: { padding: spacing.gap, borderRadius: radius.tile },
   warningText: { flex: 1 },
 });

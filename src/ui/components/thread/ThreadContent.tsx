@@ -6,10 +6,10 @@ import type { Feedback } from '~common/api/types';
 import { getErrorMessage } from '~common/translations/getErrorMessage';
 import { isThreadOpen, selectConversation } from '~features/Feedback/feedbackSelectors';
 import { selectIsManager } from '~features/Site/siteSelectors';
-import { LoadErrorNotice } from '~ui/components/feedback/LoadErrorNotice';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { useTimestampFormat } from '~ui/hooks/useTimestampFormat';
 import { scrollContentProps } from '~ui/layouts/scrollContentProps';
+import { LoadErrorNotice } from '~ui/presentation/LoadErrorNotice';
 import { Notice } from '~ui/presentation/Notice';
 import { Skeleton, SkeletonBlock } from '~ui/presentation/Skeleton';
 
@@ -63,7 +63,13 @@ export function ThreadContent({ thread, onRetry }: { thread: Feedback; onRetry: 
           body={message.body}
         />
       ))}
-      {!isLoaded && loadError && <LoadErrorNotice error={loadError} onRetry={onRetry} />}
+      {!isLoaded && loadError && (
+        <LoadErrorNotice
+          title={t('feedback.thread.loadFailed')}
+          errorCode={loadError.code}
+          onRetry={onRetry}
+        />
+      )}
       {!isLoaded && !loadError && (
         <Skeleton>
           <SkeletonBlock height={64} width="60%" />
@@ -72,7 +78,7 @@ export function ThreadContent({ thread, onRetry }: { thread: Feedback; onRetry: 
       {decisionError && (
         <Notice
           icon="alert-circle-outline"
-          tone="fair"
+          tone="poor"
           message={getErrorMessage(t, decisionError.code)}
         />
       )}

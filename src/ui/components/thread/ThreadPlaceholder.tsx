@@ -32,7 +32,7 @@ export function ThreadPlaceholder({ error, onRetry, onBack }: ThreadPlaceholderP
           title={t('feedback.thread.notFound.title')}
           message={t('feedback.thread.notFound.message')}
           action={{
-            label: t('feedback.thread.notFound.action'),
+            label: t('common.actions.goBack'),
             variant: 'tonal',
             onPress: onBack,
           }}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '~common/translations/getErrorMessage';
 import { useChangeLog } from '~ui/hooks/useChangeLog';
 import { Button } from '~ui/presentation/Button';
+import { LoadErrorNotice } from '~ui/presentation/LoadErrorNotice';
 import { Notice } from '~ui/presentation/Notice';
 import { RowGroup } from '~ui/presentation/RowGroup';
 import { SectionLabel } from '~ui/presentation/SectionLabel';
@@ -20,12 +20,7 @@ export function ChangeLog({ unitId }: { unitId: string }) {
     }
     if (errorCode) {
       return (
-        <Notice
-          icon="cloud-alert-outline"
-          tone="fair"
-          message={getErrorMessage(t, errorCode)}
-          action={{ label: t('common.actions.retry'), onPress: loadLog }}
-        />
+        <LoadErrorNotice title={t('control.log.failed')} errorCode={errorCode} onRetry={loadLog} />
       );
     }
     if (!entries) return <ListSkeleton rowCount={1} rowHeight={126} />;

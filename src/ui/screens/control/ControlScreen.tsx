@@ -23,6 +23,8 @@ import { UnitList } from '~ui/components/control/UnitList';
 import { UnitListEmptyState } from '~ui/components/control/UnitListEmptyState';
 import { PresetRow } from '~ui/components/presets/PresetRow';
 import { ResultSheet } from '~ui/components/results/ResultSheet';
+import { HubOfflineNotice } from '~ui/components/site/HubOfflineNotice';
+import { SiteEmptyState } from '~ui/components/site/SiteEmptyState';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { useSelection } from '~ui/hooks/useSelection';
 import { TabScreen } from '~ui/layouts/TabScreen';
@@ -61,7 +63,13 @@ export function ControlScreen({ navigation, route }: TabScreenProps<'Control'>) 
           units={units}
           selection={selection}
           isSelecting={false}
-          emptyState={<UnitListEmptyState reason="noUnits" />}
+          emptyState={
+            <SiteEmptyState
+              icon="air-conditioner"
+              title={t('control.empty.noUnits.title')}
+              message={t('control.empty.noUnits.message')}
+            />
+          }
         />
       </TabScreen>
     );
@@ -70,6 +78,7 @@ export function ControlScreen({ navigation, route }: TabScreenProps<'Control'>) 
   const header = (
     <View style={styles.header}>
       <OfflineNotice />
+      <HubOfflineNotice />
       {/* Above search results, whole-site actions would seem to apply to those results. */}
       {!isSelecting && !hasQuery && (
         <View style={styles.siteActions}>

@@ -16,8 +16,7 @@ import { MODE_APPEARANCES } from '~ui/presentation/appearances';
 import { AppText } from '~ui/presentation/AppText';
 import { Button } from '~ui/presentation/Button';
 import { IconCircle } from '~ui/presentation/IconCircle';
-
-import { RemovedRecordScreen } from './RemovedRecordScreen';
+import { RemovedRecordScreen } from '~ui/screens/RemovedRecordScreen';
 
 export function PresetTargetsScreen({ navigation, route }: ScreenProps<'PresetTargets'>) {
   const { t } = useTranslation();
@@ -26,7 +25,7 @@ export function PresetTargetsScreen({ navigation, route }: ScreenProps<'PresetTa
   const spaces = useAppSelector(selectSpacesWithUnits);
   const isOffline = useAppSelector(selectIsOffline);
   const selection = useSelection();
-  if (!preset) return <RemovedRecordScreen area="presets" onBack={navigation.goBack} />;
+  if (!preset) return <RemovedRecordScreen recordType="preset" onBack={navigation.goBack} />;
 
   const selectedSpaces = spaces.filter(space => selection.selectedIds.has(space.id));
   const unitIds = selectedSpaces.flatMap(space => space.unitIds);

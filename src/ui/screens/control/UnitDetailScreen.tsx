@@ -12,8 +12,7 @@ import { UnitSettingControls } from '~ui/components/unit/UnitSettingControls';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { DetailScreen } from '~ui/layouts/DetailScreen';
 import { ScrollContent } from '~ui/layouts/ScrollContent';
-
-import { RemovedRecordScreen } from './RemovedRecordScreen';
+import { RemovedRecordScreen } from '~ui/screens/RemovedRecordScreen';
 
 export function UnitDetailScreen({ navigation, route }: ScreenProps<'UnitDetail'>) {
   const { unitId } = route.params;
@@ -22,7 +21,7 @@ export function UnitDetailScreen({ navigation, route }: ScreenProps<'UnitDetail'
     const space = status && selectSpaceById(state, status.unit.spaceId);
     return joinDetails(space?.floor, space?.name);
   });
-  if (!status) return <RemovedRecordScreen area="detail" onBack={navigation.goBack} />;
+  if (!status) return <RemovedRecordScreen recordType="unit" onBack={navigation.goBack} />;
 
   return (
     <DetailScreen

@@ -25,9 +25,8 @@ export function FeedbackListScreen({ navigation, route }: TabScreenProps<'Feedba
     <TabScreen
       title={t('feedback.title')}
       subtitle={joinDetails(
-        openCount > 0
-          ? t('feedback.list.openCount', { count: openCount })
-          : t('feedback.list.noneOpen'),
+        openCount === 0 && t('feedback.list.noneOpen'),
+        openCount !== null && openCount > 0 && t('feedback.list.openCount', { count: openCount }),
         unreadCount > 0 && t('feedback.list.unreadCount', { count: unreadCount })
       )}
       trailing={

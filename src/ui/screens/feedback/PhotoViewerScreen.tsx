@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
 import type { ScreenProps } from '~common/navigation/screenProps';
@@ -14,6 +13,7 @@ import { useSpaceLabel } from '~ui/hooks/useSpaceLabel';
 import { DetailScreen } from '~ui/layouts/DetailScreen';
 import { EmptyState } from '~ui/presentation/EmptyState';
 import { IconButton } from '~ui/presentation/IconButton';
+import { Spinner } from '~ui/presentation/Spinner';
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
     >
       {thread?.attachmentUrl && status !== 'failed' ? (
         <ZoomableView>
-          {status === 'loading' && <ActivityIndicator aria-label={t('common.loading')} />}
+          {status === 'loading' && <Spinner aria-label={t('common.loading')} />}
           <RemotePhoto
             path={thread.attachmentUrl}
             contentFit="contain"

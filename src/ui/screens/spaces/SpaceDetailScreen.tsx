@@ -19,7 +19,7 @@ import { DetailScreen } from '~ui/layouts/DetailScreen';
 import { ScrollContent } from '~ui/layouts/ScrollContent';
 import { BandPill } from '~ui/presentation/BandPill';
 import { Button } from '~ui/presentation/Button';
-import { EmptyState } from '~ui/presentation/EmptyState';
+import { RemovedRecordScreen } from '~ui/screens/RemovedRecordScreen';
 
 export function SpaceDetailScreen({ navigation, route }: ScreenProps<'SpaceDetail'>) {
   const { t } = useTranslation();
@@ -31,20 +31,7 @@ export function SpaceDetailScreen({ navigation, route }: ScreenProps<'SpaceDetai
     () => route.params.metric ?? getMostRelevantMetric(space)
   );
 
-  if (!space) {
-    return (
-      <DetailScreen title={t('monitoring.detail.title')} onBack={navigation.goBack}>
-        <ScrollContent>
-          <EmptyState
-            icon="floor-plan"
-            title={t('monitoring.detail.removedTitle')}
-            message={t('monitoring.detail.removedMessage')}
-            action={{ label: t('common.actions.close'), onPress: navigation.goBack }}
-          />
-        </ScrollContent>
-      </DetailScreen>
-    );
-  }
+  if (!space) return <RemovedRecordScreen recordType="space" onBack={navigation.goBack} />;
 
   const readingAt = space.latestReading?.at;
   return (

@@ -1,4 +1,4 @@
 import { useAppTheme } from '~common/theme/useAppTheme';
 
-/** PaperProvider follows the system's reduce-motion setting and reports it as a scale of 0. */
+/** AppearanceProvider reports the system's reduce-motion setting as a scale of 0. */
 export const useReducedMotion = () => useAppTheme().animation.scale === 0;

@@ -1,9 +1,19 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
+
+import { appStateService } from './appStateService';
 
 export interface NetworkService {
   /** Reports whether the server is reachable, once that is known. Returns the unsubscriber. */
   subscribe(listener: (isReachable: boolean) => void): () => void;
 }
+
+/**
+ * On Android, NetInfo mixes the system's own Internet check into `isInternetReachable`. That check
+ * fails on an office network that reaches only the server, so the socket detects a lost server.
+ */
+const getReachability = ({ isConnected, isInternetReachable }: NetInfoState) =>
+  Platform.OS === 'android' ? isConnected : isInternetReachable;
 
 export function createNetworkService(apiUrl: string): NetworkService {
   // The default probe contacts a third party, and passes while the Mildair server is down.
@@ -15,9 +25,19 @@ export function createNetworkService(apiUrl: string): NetworkService {
   });
 
   return {
-    subscribe: listener =>
-      NetInfo.addEventListener(({ isInternetReachable }) => {
-        if (typeof isInternetReachable === 'boolean') listener(isInternetReachable);
-      }),
+    subscribe(listener) {
+      const unsubscribeFromNetwork = NetInfo.addEventListener(state => {
+        const isReachable = getReachability(state);
+        if (typeof isReachable === 'boolean') listener(isReachable);
+      });
+      // A suspended app misses network changes, and its probe in flight fails on the return.
+      const unsubscribeFromAppState = appStateService.subscribe(isForeground => {
+        if (isForeground) void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribeFromNetwork();
+        unsubscribeFromAppState();
+      };
+    },
   };
 }

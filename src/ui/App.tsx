@@ -1,5 +1,5 @@
 import type { Services } from '~common/services/services';
-import { eraseCache } from '~features/Cache/cacheSaga';
+import { eraseCache } from '~features/Cache/cacheStorage';
 
 import { AppProviders } from './containers/AppProviders';
 import { ErrorBoundary } from './containers/ErrorBoundary';

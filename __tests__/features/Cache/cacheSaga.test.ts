@@ -1,4 +1,6 @@
-import { createReadingEvent, createSpace, createUnit } from '~dev/factories';
+import { randomUUID } from 'node:crypto';
+
+import { createDevice, createReadingEvent, createSpace, createUnit } from '~dev/factories';
 import { createFakeServices } from '~dev/fakes/fakeServices';
 import { selectMe, selectSpaceById, selectUnitById } from '~features/Site/siteSelectors';
 
@@ -6,6 +8,8 @@ import { restartWithoutServer } from '../../support/restartWithoutServer';
 import { launchStore, startStore } from '../../support/startStore';
 
 jest.useFakeTimers();
+
+const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
 async function getStateAfterRestart(services) {
   await jest.advanceTimersByTimeAsync(0);
@@ -52,6 +56,30 @@ it('never restores a unit as pending', async () => {
   const state = await getStateAfterRestart(services);
 
   expect(selectUnitById(state, 'unit-1').state).toBe('idle');
+});
+
+it('stores no value that is too large for Android at 500 spaces and 3,000 units', async () => {
+  const spaces = Array.from({ length: 500 }, () =>
+    createSpace({
+      id: randomUUID(),
+      units: Array.from({ length: 6 }, () => createUnit({ id: randomUUID() })),
+    })
+  );
+  const devices = Array.from({ length: 3500 }, () => createDevice({ id: randomUUID() }));
+
+  const { services } = await startStore(createFakeServices({ spaces, devices }));
+
+  const sizesBytes = [...services.storage.entries.values()].map(json => Buffer.byteLength(json));
+  expect(Math.max(...sizesBytes)).toBeLessThan(ANDROID_MAX_VALUE_BYTES);
+});
+
+it('ignores a cache that lacks a table', async () => {
+  const { services } = await startStore();
+  await services.storage.remove('siteCache:units');
+
+  const state = await getStateAfterRestart(services);
+
+  expect(selectMe(state)).toBeNull();
 });
 
 it.each([

@@ -1,7 +1,8 @@
 import { call, fork, put, takeEvery } from 'typed-redux-saga';
 
 import { getServices } from '~common/sagas/getServices';
-import { eraseCache, restoreCache } from '~features/Cache/cacheSaga';
+import { restoreCache } from '~features/Cache/cacheSaga';
+import { eraseCache } from '~features/Cache/cacheStorage';
 
 import { type Credentials, signedIn, signedOut, storedSessionMissing } from './sessionSlice';
 import { signOutSaga } from './signOutSaga';

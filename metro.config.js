@@ -1,6 +1,23 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+/** The session token travels to this URL, and a path would be read as a Socket.IO namespace. */
+function isValidApiUrl(apiUrl) {
+  if (!URL.canParse(apiUrl)) return false;
+  const { origin, protocol, hostname } = new URL(apiUrl);
+  return origin === apiUrl && (protocol === 'https:' || LOOPBACK_HOSTS.includes(hostname));
+}
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (process.env.NODE_ENV === 'production' && !isValidApiUrl(apiUrl)) {
+  throw new Error(
+    'EXPO_PUBLIC_API_URL must be an https origin without a trailing slash, such as ' +
+      `https://mildair.example.com, received ${apiUrl}`
+  );
+}
+
 const config = getDefaultConfig(__dirname);
 
 function createDirectoryPattern(directoryName) {
@@ -15,6 +32,6 @@ config.resolver.blockList = [
 ];
 
 // The URL is inlined into cached modules, so a bundle could otherwise call an earlier build's server.
-config.cacheVersion = `${config.cacheVersion}:${process.env.EXPO_PUBLIC_API_URL}`;
+config.cacheVersion = `${config.cacheVersion}:${apiUrl}`;
 
 module.exports = config;

@@ -1,12 +1,11 @@
 const { expo } = require('../app.json');
 
 // Icons, locales and plugins configure a native build, which only the production root makes.
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = expo;
+const { name, slug, version, orientation, userInterfaceStyle } = expo;
 
 module.exports = {
   name,
   slug,
-  scheme,
   version,
   orientation,
   userInterfaceStyle,

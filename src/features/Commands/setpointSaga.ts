@@ -1,6 +1,8 @@
 import type { Action, PayloadAction } from '@reduxjs/toolkit';
 import { delay, put, race, select, take } from 'typed-redux-saga';
 
+import { foregroundChanged } from '~features/Connectivity/connectivitySlice';
+
 import { selectDraftSetpoint, selectUnitStatus } from './commandSelectors';
 import {
   commandRequested,
@@ -16,7 +18,12 @@ export function* sendDraftSetpoint({ payload: { unitId, isFinal } }: PayloadActi
   if (!isFinal) {
     const isUnitEdit = (action: Action) =>
       setpointEdited.match(action) && action.payload.unitId === unitId;
-    const { newerEdit } = yield* race({ newerEdit: take(isUnitEdit), timeout: delay(DEBOUNCE_MS) });
+    const { newerEdit } = yield* race({
+      newerEdit: take(isUnitEdit),
+      timeout: delay(DEBOUNCE_MS),
+      // Timers stop in the background, so the command would be sent on the user's return.
+      background: take(foregroundChanged),
+    });
     if (newerEdit) return;
   }
 

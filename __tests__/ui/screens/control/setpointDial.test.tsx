@@ -48,6 +48,15 @@ function tapRing(valueC) {
 }
 
 describe('the − and + buttons', () => {
+  it('send at once when the app goes to the background', async () => {
+    const server = await renderUnitDetail();
+    await pressPlus();
+
+    await runAndFlush(() => server.services.appState.emit(false));
+
+    expect(listSentSetpoints(server)).toEqual([24.5]);
+  });
+
   it('send one command for 26 °C after four quick taps from 24', async () => {
     const server = await renderUnitDetail();
 

@@ -3,6 +3,16 @@ const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const typescriptEslint = require('typescript-eslint');
 
+// Node and browsers have these, so no test would notice that Hermes does not.
+const MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Promise', property: 'withResolvers' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+
 module.exports = defineConfig([
   globalIgnores([
     'server/',
@@ -53,6 +63,10 @@ module.exports = defineConfig([
         },
       ],
       'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_FROM_HERMES.map(api => ({ ...api, message: 'Hermes does not implement it.' })),
+      ],
       'no-restricted-imports': [
         'error',
         // Metro does not tree-shake: these package roots bundle every function or font weight.

@@ -8,7 +8,7 @@ import { navigationReducer } from '~features/Navigation/navigationSlice';
 import { notificationsReducer } from '~features/Notifications/notificationsSlice';
 import { permissionsReducer } from '~features/Permissions/permissionsSlice';
 import { readingsReducer } from '~features/Readings/readingsSlice';
-import { sessionReducer, signedOut } from '~features/Session/sessionSlice';
+import { accessChanged, sessionReducer, signedOut } from '~features/Session/sessionSlice';
 import { signInReducer } from '~features/Session/signInSlice';
 import { siteReducer } from '~features/Site/siteSlice';
 
@@ -28,11 +28,17 @@ const combinedReducer = combineReducers({
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
-/** Signing out resets every slice except those named here, so no account sees another's data. */
+/** Resets slices, so that no account sees another's data, or data that it may no longer read. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (state && signedOut.match(action)) {
     const { connectivity, permissions, session } = state;
     return combinedReducer({ connectivity, permissions, session }, action);
+  }
+  if (state && accessChanged.match(action)) {
+    const { automation, commands, feedback, readings, ...retainedSlices } = state;
+    // The unsent draft is the user's own.
+    const emptyFeedback = { ...feedbackReducer(undefined, action), composer: feedback.composer };
+    return combinedReducer({ ...retainedSlices, feedback: emptyFeedback }, action);
   }
   return combinedReducer(state, action);
 }

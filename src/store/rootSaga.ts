@@ -10,6 +10,7 @@ import { notificationsSaga } from '~features/Notifications/notificationsSaga';
 import { permissionsSaga } from '~features/Permissions/permissionsSaga';
 import { readingsSaga } from '~features/Readings/readingsSaga';
 import { realtimeSaga } from '~features/Realtime/realtimeSaga';
+import { accessSaga } from '~features/Session/accessSaga';
 import { sessionSaga } from '~features/Session/sessionSaga';
 import { type Credentials, signedIn, signedOut } from '~features/Session/sessionSlice';
 import { signInSaga } from '~features/Session/signInSaga';
@@ -17,6 +18,7 @@ import { siteSaga } from '~features/Site/siteSaga';
 
 function* runAccountSagas({ email, token }: Credentials) {
   yield* fork(siteSaga);
+  yield* fork(accessSaga);
   yield* fork(cacheSaga, email);
   yield* fork(languageSaga);
   yield* fork(readingsSaga);

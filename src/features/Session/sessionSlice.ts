@@ -44,6 +44,9 @@ const sessionSlice = createSlice({
   },
 });
 
+/** The account has another site or role than when its data was loaded. */
+export const accessChanged = createAction('session/accessChanged');
+
 export const signOutRequested = createAction('session/signOutRequested');
 
 export const sessionReducer = sessionSlice.reducer;

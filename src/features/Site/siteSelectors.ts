@@ -1,6 +1,7 @@
-import { createEntityAdapter } from '@reduxjs/toolkit';
+import { createEntityAdapter, createSelector } from '@reduxjs/toolkit';
 
 import type { AcUnit, Device, Preset } from '~common/api/types';
+import { resolveTimeZone } from '~common/format/timeZones';
 
 import type { StoredSpace } from './siteRecords';
 import type { SiteState } from './siteSlice';
@@ -17,6 +18,18 @@ export const selectSiteLoadError = (state: StateWithSite) => state.site.loadErro
 export const selectMe = (state: StateWithSite) => state.site.records.me;
 export const selectSite = (state: StateWithSite) => selectMe(state)?.site ?? null;
 export const selectIsManager = (state: StateWithSite) => selectMe(state)?.role === 'manager';
+
+/** Changes with the account's site or role, which decide what it may read. */
+export function selectAccessKey(state: StateWithSite): string | null {
+  const me = selectMe(state);
+  return me && `${me.siteId}/${me.role}`;
+}
+
+// Every row that shows a time selects this, and resolving a zone constructs a formatter.
+export const selectTimeZone = createSelector(
+  [(state: StateWithSite) => selectSite(state)?.timezone ?? 'UTC'],
+  resolveTimeZone
+);
 
 export const {
   selectAll: selectSpaces,

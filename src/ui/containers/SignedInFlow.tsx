@@ -1,4 +1,4 @@
-import { selectSite } from '~features/Site/siteSelectors';
+import { selectAccessKey, selectSite } from '~features/Site/siteSelectors';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { FirstLoadScreen } from '~ui/screens/session/FirstLoadScreen';
 import { NoDevicesScreen } from '~ui/screens/session/NoDevicesScreen';
@@ -9,6 +9,7 @@ import { StackNavigator } from './StackNavigator';
 
 export function SignedInFlow() {
   const hubCount = useAppSelector(state => selectSite(state)?.hubIds.length);
+  const accessKey = useAppSelector(selectAccessKey);
 
   if (hubCount === undefined) return <FirstLoadScreen />;
   return (
@@ -16,7 +17,8 @@ export function SignedInFlow() {
       {hubCount === 0 ? (
         <NoDevicesScreen />
       ) : (
-        <NavigationRoot>
+        // A new site or role starts on its first tab, with no screen left from the previous one.
+        <NavigationRoot key={accessKey}>
           <StackNavigator />
         </NavigationRoot>
       )}

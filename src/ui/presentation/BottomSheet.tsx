@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radius, spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { useAnimatedProgress } from '~ui/hooks/useAnimatedProgress';
-import { useAnnouncement } from '~ui/hooks/useAnnouncement';
+import { useModalEffects } from '~ui/hooks/useModalEffects';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -41,7 +41,7 @@ export function BottomSheet({
     inputRange: [0, 1],
     outputRange: [SLIDE_DISTANCE, 0],
   });
-  useAnnouncement(visible ? title : undefined);
+  useModalEffects(visible, title);
 
   return (
     <Portal>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper';
 
 import { radius, spacing } from '~common/theme/tokens';
-import { useAnnouncement } from '~ui/hooks/useAnnouncement';
+import { useModalEffects } from '~ui/hooks/useModalEffects';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -34,7 +34,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
-  useAnnouncement(visible ? title : undefined);
+  useModalEffects(visible, title);
 
   return (
     <Portal>

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TabParams } from '~common/navigation/routes';
+import { spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { selectFeedbackBadgeCount } from '~features/Feedback/feedbackSelectors';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
@@ -31,7 +32,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
-      role="tablist"
+      // VoiceOver announces tabs only inside a `tabbar`, which Android does not have.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[styles.bar, { backgroundColor: colors.gradientStart, paddingBottom: insets.bottom }]}
     >
       {state.routes.map((route, index) => {
@@ -51,4 +53,4 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', paddingHorizontal: spacing.xs } });

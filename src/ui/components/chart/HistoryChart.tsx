@@ -1,10 +1,6 @@
 import { useId, useState } from 'react';
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-} from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { joinDetails } from '~common/format/joinDetails';
@@ -12,14 +8,15 @@ import { formatMetricValue, formatMetricWithUnit } from '~common/format/metrics'
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { findNearestIndex } from '~features/Readings/chartSeries';
 import { useTimestampFormat } from '~ui/hooks/useTimestampFormat';
+import { ADJUSTABLE_ACTIONS } from '~ui/presentation/adjustableActions';
 
 import { ChartAxes } from './ChartAxes';
 import { ChartHeader } from './ChartHeader';
 import { ChartSeries } from './ChartSeries';
+import { createScrubGesture } from './createScrubGesture';
 import { CHART_HEIGHT, useChartGeometry, type ChartSource } from './useChartGeometry';
 
 const SCREEN_READER_STEP_COUNT = 24;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** One metric's history. Touching it, or adjusting it with a screen reader, reads a value. */
 export function HistoryChart({ title, ...source }: ChartSource & { title: string }) {
@@ -44,8 +41,7 @@ export function HistoryChart({ title, ...source }: ChartSource & { title: string
   );
   const rangeText = `${formatMetricValue(metric, valueRange[0])} – ${formatMetricWithUnit(metric, valueRange[1])}`;
 
-  const selectTouchedPoint = ({ nativeEvent }: GestureResponderEvent) =>
-    setSelectedAtMs(scaleX.invert(nativeEvent.locationX));
+  const scrubGesture = createScrubGesture(touchX => setSelectedAtMs(scaleX.invert(touchX)));
 
   function selectAdjacentPoint({ nativeEvent }: AccessibilityActionEvent) {
     const step = Math.ceil(points.length / SCREEN_READER_STEP_COUNT);
@@ -63,20 +59,16 @@ export function HistoryChart({ title, ...source }: ChartSource & { title: string
         detail={hasSelection ? pointText : rangeText}
         isDetailEmphasized={hasSelection}
       />
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={title}
-        aria-valuetext={pointText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={selectAdjacentPoint}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={selectTouchedPoint}
-        onResponderMove={selectTouchedPoint}
-        onResponderTerminate={() => setSelectedAtMs(null)}
-      >
-        {/* A touch on a shape would report `locationX` relative to that shape. */}
-        <View style={styles.untouchable}>
+      <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+        <View
+          accessible
+          collapsable={false}
+          accessibilityRole="adjustable"
+          aria-label={title}
+          aria-valuetext={pointText}
+          accessibilityActions={ADJUSTABLE_ACTIONS}
+          onAccessibilityAction={selectAdjacentPoint}
+        >
           <Svg width={width} height={CHART_HEIGHT}>
             <ChartAxes
               {...axes}
@@ -105,11 +97,7 @@ export function HistoryChart({ title, ...source }: ChartSource & { title: string
             />
           </Svg>
         </View>
-      </View>
+      </GestureDetector>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
-});

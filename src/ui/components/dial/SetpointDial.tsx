@@ -16,6 +16,7 @@ import {
 } from '~features/Commands/setpoints';
 import { useServices } from '~ui/hooks/useServices';
 import { Row } from '~ui/layouts/Row';
+import { ADJUSTABLE_ACTIONS } from '~ui/presentation/adjustableActions';
 
 import { DialReadout, formatRoomText } from './DialReadout';
 import { DialRing, getRingRadius } from './DialRing';
@@ -24,7 +25,6 @@ import { HANDLE_TARGET_SIZE, useDialGestures } from './useDialGestures';
 import { useTweenedValue } from './useTweenedValue';
 
 const MAX_SIZE = 304;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACTIVE_ENDS_C: Record<Mode, number | null> = {
   cool: MAX_SETPOINT_C,
   dry: MAX_SETPOINT_C,
@@ -89,7 +89,7 @@ export function SetpointDial(props: SetpointDialProps) {
           aria-valuetext={valueText}
           aria-disabled={disabled}
           accessibilityHint={formatRoomText(t, roomC)}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={ADJUSTABLE_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             stepSetpoint(nativeEvent.actionName === 'increment' ? 1 : -1)
           }

@@ -1,3 +1,5 @@
+import { compareNames } from './compareNames';
+
 const BASEMENT_PATTERN = /^(?:b|basement|지하|-)\s*(\d+)/i;
 const GROUND_PATTERN = /^(?:g|gf|ground(?: floor)?)$/i;
 const UNNUMBERED_LEVEL = Number.MAX_SAFE_INTEGER;
@@ -13,7 +15,7 @@ function getFloorLevel(floor: string): number {
 
 /** Orders floors from the lowest up: B2, B1, G, 2F, 10F, then labels without a number. */
 export function compareFloors(first: string, second: string): number {
-  return getFloorLevel(first) - getFloorLevel(second) || first.localeCompare(second);
+  return getFloorLevel(first) - getFloorLevel(second) || compareNames(first, second);
 }
 
 export interface FloorGroup<Item> {

@@ -1,6 +1,6 @@
 import type { Metric } from '~common/api/types';
 
-import { formatNumber } from './numbers';
+import { formatNumber, roundNumber } from './numbers';
 
 export const METRIC_UNITS: Record<Metric, string> = {
   tempC: '°C',
@@ -14,8 +14,7 @@ export const METRIC_UNITS: Record<Metric, string> = {
 const getFractionDigits = (metric: Metric) => (metric === 'tempC' ? 1 : 0);
 
 export function roundMetricValue(metric: Metric, value: number): number {
-  const factor = 10 ** getFractionDigits(metric);
-  return Math.round(value * factor) / factor;
+  return roundNumber(value, getFractionDigits(metric));
 }
 
 export function formatMetricValue(metric: Metric, value: number | null): string {

@@ -7,12 +7,17 @@ const createNumberFormat = (minimumFractionDigits: number, maximumFractionDigits
 const numberFormats = { 0: createNumberFormat(0, 0), 1: createNumberFormat(1, 1) };
 const setpointFormat = createNumberFormat(0, 1);
 
+export function roundNumber(value: number, fractionDigits: number): number {
+  const factor = 10 ** fractionDigits;
+  // Adding 0 turns -0 into 0, which would be formatted as "-0.0".
+  return Math.round(value * factor) / factor + 0;
+}
+
 /** Formats `value` with thousands separators. Null becomes a dash, so it is never read as 0. */
 export function formatNumber(value: number | null, fractionDigits: 0 | 1 = 0): string {
   if (value === null) return MISSING_VALUE;
-  const roundsToZero = Math.abs(value) < 0.5 / 10 ** fractionDigits;
-  // Intl formats -0.04 as "-0.0".
-  return numberFormats[fractionDigits].format(roundsToZero ? 0 : value);
+  // Rounded first, because Hermes on iOS rounds a half to the even digit.
+  return numberFormats[fractionDigits].format(roundNumber(value, fractionDigits));
 }
 
 /** Formats a measured temperature, such as `26.0 °C`. */

@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { AcUnit } from '~common/api/types';
+import { compareNames } from '~common/format/compareNames';
 import { filterBySearch } from '~common/format/search';
 import { isUnitRunning } from '~features/Monitoring/equipmentSelectors';
 import { selectFloorGroups, type SpaceLabel } from '~features/Monitoring/spaceSelectors';
@@ -21,8 +22,6 @@ export interface UnitFilter {
   query: string;
   isRunningOnly: boolean;
 }
-
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
 const areLabelsEqual = (first: UnitLabel[], second: UnitLabel[]) =>
   first.length === second.length &&
@@ -45,10 +44,7 @@ export const selectListedUnits = createSelector(
         const entry = spacesById.get(label.spaceId);
         return entry ? { ...label, ...entry } : [];
       })
-      .sort(
-        (first, second) =>
-          first.index - second.index || nameCollator.compare(first.name, second.name)
-      );
+      .sort((first, second) => first.index - second.index || compareNames(first.name, second.name));
   }
 );
 

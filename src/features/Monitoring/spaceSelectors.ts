@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Device } from '~common/api/types';
+import { compareNames } from '~common/format/compareNames';
 import { groupByFloor } from '~common/format/floors';
 import { filterBySearch } from '~common/format/search';
 import type { StoredSpace } from '~features/Site/siteRecords';
@@ -20,8 +21,6 @@ export interface SpaceFilter {
   needsAttention?: boolean;
 }
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
-
 const areLabelsEqual = (first: SpaceLabel[], second: SpaceLabel[]) =>
   first.length === second.length &&
   first.every(({ id, name, floor }, index) => {
@@ -37,7 +36,7 @@ const selectUnsortedLabels = createSelector(
 
 /** The spaces by name. A reading leaves the result identical, so lists do not render again. */
 export const selectSpaceLabels = createSelector([selectUnsortedLabels], labels =>
-  [...labels].sort((first, second) => nameCollator.compare(first.name, second.name))
+  [...labels].sort((first, second) => compareNames(first.name, second.name))
 );
 
 export const selectFloorGroups = createSelector([selectSpaceLabels], groupByFloor<SpaceLabel>);

@@ -248,3 +248,12 @@ describe('persistence', () => {
     expect(services.attachmentFiles.eraseCount).toBe(1);
   });
 });
+
+it('stores the last keystrokes when the app goes to the background', async () => {
+  const { store, services } = await startStore(createFeedbackServices());
+  store.dispatch(draftEdited(VALUES));
+
+  services.appState.emit(false);
+
+  expect(selectComposer(await restartApp(services)).draft.values).toEqual(VALUES);
+});

@@ -1,7 +1,8 @@
-import { debounce, fork, takeEvery, takeLeading } from 'typed-redux-saga';
+import { delay, fork, race, take, takeEvery, takeLatest, takeLeading } from 'typed-redux-saga';
 
 import { callDevice } from '~common/sagas/callDevice';
 import { getServices } from '~common/sagas/getServices';
+import { foregroundChanged } from '~features/Connectivity/connectivitySlice';
 import { callAtSignOut } from '~features/Session/callAtSignOut';
 
 import { pickAttachment, restoreDraft } from './attachmentSaga';
@@ -27,6 +28,12 @@ function* eraseAccountData() {
   yield* callDevice('attachmentFiles.eraseAll', attachmentFiles.eraseAll);
 }
 
+function* writeDraftWhenIdle() {
+  // Timers stop in the background, where the system may end the app.
+  yield* race([delay(DRAFT_WRITE_DELAY_MS), take(foregroundChanged)]);
+  yield* writeStoredDraft();
+}
+
 export function* feedbackSaga() {
   yield* fork(threadListSaga);
   yield* fork(conversationSaga);
@@ -34,7 +41,7 @@ export function* feedbackSaga() {
 
   yield* takeLeading(attachmentRequested, pickAttachment);
   yield* takeLeading(draftSubmitted, sendDraft);
-  yield* debounce(DRAFT_WRITE_DELAY_MS, draftEdited, writeStoredDraft);
+  yield* takeLatest(draftEdited, writeDraftWhenIdle);
   yield* takeEvery(
     [attachmentChanged, pickerClosed, draftSubmitted, draftSent, draftDiscarded],
     writeStoredDraft

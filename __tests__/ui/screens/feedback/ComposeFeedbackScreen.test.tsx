@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { ScrollView, TextInput } from 'react-native';
 
 import { createSpace } from '~dev/factories';
 import { createFailure } from '~dev/fakes/fakeApi';
@@ -178,4 +179,14 @@ describe('with an unfinished comment', () => {
 
     expect(screen.queryByText('Finish your feedback')).toBeNull();
   });
+});
+
+it('scrolls to the focused comment when the keyboard shrinks the form', async () => {
+  await renderCompose();
+  TextInput.prototype.isFocused.mockReturnValueOnce(true);
+  fireEvent(getCommentField(), 'layout', { nativeEvent: { layout: { y: 280 } } });
+
+  fireEvent(screen.getByRole('heading', { name: 'How does it feel?' }), 'layout');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 280, animated: false });
 });

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 
 import type { ScreenProps } from '~common/navigation/screenProps';
 import { spacing } from '~common/theme/tokens';
@@ -26,6 +26,8 @@ export function ComposeFeedbackScreen({ navigation, route }: ScreenProps<'Compos
   const receipt = useAppSelector(state => selectComposer(state).receipt);
   const attachmentProblem = useAppSelector(state => selectComposer(state).attachmentProblem);
   const scrollRef = useRef<ScrollView>(null);
+  const commentRef = useRef<TextInput>(null);
+  const [commentOffset, setCommentOffset] = useState(0);
   const [earlierReceipt] = useState(receipt);
   const isSubmitted = submitCount > 0;
 
@@ -38,6 +40,12 @@ export function ComposeFeedbackScreen({ navigation, route }: ScreenProps<'Compos
     if (attachmentProblem) scrollRef.current?.scrollToEnd({ animated: false });
   }
 
+  // The keyboard shrinks the scroll view, and iOS then leaves a multiline field out of view.
+  function revealComment() {
+    if (!commentRef.current?.isFocused()) return;
+    scrollRef.current?.scrollTo({ y: commentOffset, animated: false });
+  }
+
   return (
     <DetailScreen
       title={t('feedback.compose.title')}
@@ -45,7 +53,12 @@ export function ComposeFeedbackScreen({ navigation, route }: ScreenProps<'Compos
       trailing={<DiscardDraftButton onDiscarded={navigation.goBack} />}
       footer={<SendFooter onSend={submitForm} />}
     >
-      <ScrollView ref={scrollRef} {...scrollContentProps} onContentSizeChange={revealProblem}>
+      <ScrollView
+        ref={scrollRef}
+        {...scrollContentProps}
+        onLayout={revealComment}
+        onContentSizeChange={revealProblem}
+      >
         <SpaceField
           value={values.spaceId}
           onChange={spaceId => setFieldValue('spaceId', spaceId)}
@@ -61,16 +74,19 @@ export function ComposeFeedbackScreen({ navigation, route }: ScreenProps<'Compos
           disabled={isSending}
         />
         {isSubmitted && errors.kind && <FieldError message={t('feedback.compose.kindRequired')} />}
-        <TextField
-          label={t('feedback.compose.comment')}
-          placeholder={t('feedback.compose.commentPlaceholder')}
-          multiline
-          readOnly={isSending}
-          value={values.comment}
-          onChangeText={comment => setFieldValue('comment', comment)}
-          counter={`${countCharacters(values.comment)} / ${MAX_COMMENT_LENGTH}`}
-          error={errors.comment && t('feedback.tooLong', { count: MAX_COMMENT_LENGTH })}
-        />
+        <View onLayout={({ nativeEvent }) => setCommentOffset(nativeEvent.layout.y)}>
+          <TextField
+            ref={commentRef}
+            label={t('feedback.compose.comment')}
+            placeholder={t('feedback.compose.commentPlaceholder')}
+            multiline
+            readOnly={isSending}
+            value={values.comment}
+            onChangeText={comment => setFieldValue('comment', comment)}
+            counter={`${countCharacters(values.comment)} / ${MAX_COMMENT_LENGTH}`}
+            error={errors.comment && t('feedback.tooLong', { count: MAX_COMMENT_LENGTH })}
+          />
+        </View>
         <AttachmentField />
       </ScrollView>
     </DetailScreen>

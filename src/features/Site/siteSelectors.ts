@@ -39,8 +39,9 @@ export const {
   (state: StateWithSite) => state.site.records.spaces
 );
 
-export const { selectAll: selectUnits, selectEntities: selectUnitsById } =
-  createEntityAdapter<AcUnit>().getSelectors((state: StateWithSite) => state.site.records.units);
+export const { selectAll: selectUnits } = createEntityAdapter<AcUnit>().getSelectors(
+  (state: StateWithSite) => state.site.records.units
+);
 
 export const { selectAll: selectDevices, selectEntities: selectDevicesById } =
   createEntityAdapter<Device>().getSelectors((state: StateWithSite) => state.site.records.devices);

@@ -67,22 +67,25 @@ function authorizeRequest(request: Request, { access }: Operation, sessions: Ses
   return session;
 }
 
-/** Enforces each operation's `access` before its body is read. */
+/**
+ * Enforces each operation's `access` before its body is read, and again afterwards, because the
+ * account can be deleted or lose its role while a slow body arrives.
+ */
 export function createApiRouter(routes: Route[], sessions: SessionService): Router {
   const router = Router();
   for (const route of routes) {
     const { method, path } = route.operation;
-    const sessionByRequest = new WeakMap<Request, Session | undefined>();
-    const authorize: RequestHandler = (request, response, next) => {
+    const getSession = (request: Request) => authorizeRequest(request, route.operation, sessions);
+    const authorizeHeaders: RequestHandler = (request, response, next) => {
       response.set('cache-control', 'no-store');
-      sessionByRequest.set(request, authorizeRequest(request, route.operation, sessions));
+      getSession(request);
       next();
     };
     router[method](
       path.replace(/{(\w+)}/g, ':$1'),
-      authorize,
+      authorizeHeaders,
       ...route.bodyParsers,
-      (request, response) => route.handleRequest(request, response, sessionByRequest.get(request))
+      (request, response) => route.handleRequest(request, response, getSession(request))
     );
   }
   return router;

@@ -14,6 +14,8 @@ function isClientError(error: unknown): error is Error & { status: number } {
 function toProblemError(error: unknown, logger: Logger): ProblemError {
   if (error instanceof ProblemError) return error;
   if (isClientError(error)) {
+    // A download whose file is missing. The original message holds the path on disk.
+    if (error.status === 404) return new ProblemError('not_found', 'file not found');
     return new ProblemError(
       error.status === 413 ? 'payload_too_large' : 'invalid_request',
       error.message

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -55,6 +55,16 @@ describe('attachments', () => {
     const { server, uploadAttachment } = await startFeedbackOffice();
     await uploadAttachment(NOTES, 'notes.txt');
     await expect.poll(() => listFiles(server)).toEqual([expect.stringMatching(/^[\w-]{43}$/)]);
+  });
+
+  it('answers 404, without the path, when the file is missing on disk', async () => {
+    const { server, uploadAttachment, managerClient } = await startFeedbackOffice();
+    const { body } = await uploadAttachment(Buffer.from('notes'), 'notes.txt');
+    rmSync(server.services.attachments.attachmentDirectory, { recursive: true });
+    expect((await managerClient.get(body.attachmentUrl)).body).toMatchObject({
+      code: 'not_found',
+      detail: expect.not.stringContaining(server.config.dataDirectory),
+    });
   });
 
   it('requires a bearer token', async () => {

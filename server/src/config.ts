@@ -6,6 +6,15 @@ export function isLoopbackHost(host: string): boolean {
   return LOOPBACK_HOSTS.includes(host);
 }
 
+function isPercentDecodable(text: string): boolean {
+  try {
+    decodeURIComponent(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const variablesSchema = z.object({
@@ -14,11 +23,14 @@ const variablesSchema = z.object({
   MQTT_HOST: z.string().default('127.0.0.1'),
   MQTT_PORT: portSchema.optional(),
   DATA_DIR: z.string().default('data'),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    hostname: /./,
-    error: 'must be a URL such as smtps://user:password@mail.example.com',
-  }),
+  SMTP_URL: z
+    .url({
+      abort: true,
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: 'must be a URL such as smtps://user:password@mail.example.com',
+    })
+    .refine(isPercentDecodable, 'must percent-encode its user name and password, with % as %25'),
   MAIL_FROM: z.email({ error: 'must be an e-mail address' }),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),

@@ -25,6 +25,7 @@ describe('configuration', () => {
   it.each([
     ['SMTP_URL', { SMTP_URL: '' }],
     ['SMTP_URL', { SMTP_URL: 'mail.example.com' }],
+    ['SMTP_URL', { SMTP_URL: 'smtps://mildair:100%@mail.example.com' }],
     ['PORT', { PORT: 'eighty' }],
     ['READING_RETENTION_DAYS', { READING_RETENTION_DAYS: '0' }],
     ['TRUSTED_PROXIES', { TRUSTED_PROXIES: 'true' }],

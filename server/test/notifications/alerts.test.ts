@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { MINUTE_MS, SECOND_MS } from '../../src/durations.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/durations.js';
 import { createUnit, createUser } from '../support/factories.js';
 import { connectHub } from '../support/hubClient.js';
 import { COOLING, startLiveOffice } from '../support/liveOffice.js';
@@ -93,6 +93,21 @@ describe('poor air alerts', () => {
     const { publishCo2EachMinute, notifications } = await startAlertOffice();
     await publishCo2EachMinute(values);
     expect(notifications).toHaveLength(expectedCount);
+  });
+
+  it('ignores the readings of a sensor in fault', async () => {
+    const { publishCo2EachMinute, notifications, hubClient, sensor } = await startAlertOffice();
+    await hubClient.publishStatus(sensor.id, 'fault');
+    await publishCo2EachMinute(repeatValues(6, 9000));
+    expect(notifications).toMatchObject([{ kind: 'fault' }]);
+  });
+
+  it('notifies again when the air is poor after a day without readings', async () => {
+    const { publishCo2EachMinute, notifications, clock } = await startAlertOffice();
+    await publishCo2EachMinute(repeatValues(6, 2100));
+    clock.jumpBy(DAY_MS);
+    await publishCo2EachMinute(repeatValues(6, 2100));
+    expect(notifications).toHaveLength(2);
   });
 
   it('names the space and the value, and opens the space', async () => {

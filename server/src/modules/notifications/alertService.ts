@@ -95,6 +95,8 @@ export function createAlertService(context: Context, { notifications, spaces }: 
     const { spaceId, airQuality } = reading;
     const at = Date.parse(reading.at);
     if (airQuality === null || clock.now() - at > MAX_SILENCE_MS) return;
+    // A sensor in fault has no current values, so its readings say nothing about the air.
+    if (airQuality === 'poor' && !spaces.getCurrentValues(siteId, spaceId)) return;
 
     const previous = episodeBySpaceId.get(spaceId);
     const episode = advanceEpisode(previous, at, airQuality === 'poor');

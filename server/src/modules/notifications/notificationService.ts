@@ -88,5 +88,3 @@ export function createNotificationService(context: Context, profiles: ProfileSer
     },
   };
 }
-
-export type NotificationService = ReturnType<typeof createNotificationService>;

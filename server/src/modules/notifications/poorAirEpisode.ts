@@ -23,8 +23,9 @@ export function advanceEpisode(
   at: number,
   isPoor: boolean
 ): PoorAirEpisode | undefined {
-  const hasCleared = at - (episode?.recoveredAt ?? at) >= CLEAR_AFTER_MS;
-  if (!episode || hasCleared) return isPoor ? startEpisode(at) : undefined;
+  // Silence counts as time out of the poor band, or an old episode would suppress a new alert.
+  if (!episode || at - (episode.recoveredAt ?? episode.lastReadingAt) >= CLEAR_AFTER_MS)
+    return isPoor ? startEpisode(at) : undefined;
 
   const elapsedMs = at - episode.lastReadingAt;
   const wasPoor = episode.recoveredAt === null && elapsedMs <= MAX_SILENCE_MS;

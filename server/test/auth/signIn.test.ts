@@ -139,6 +139,14 @@ describe('POST /auth/verify', () => {
     }
   );
 
+  it('refuses a code that was mailed for the console', async () => {
+    const { server, user, verifyCode } = await startSignIn();
+    const request = { audience: 'console', email: user.email, ipAddress: '127.0.0.1' };
+    await server.services.signInCodes.requestCode(request, { locale: 'en' });
+    const [code] = /\d{6}/.exec(server.sentMail[0].text);
+    expect((await verifyCode(code)).body.code).toBe('invalid_code');
+  });
+
   it('refuses a code that a newer one replaced', async () => {
     const { requestCode, verifyCode } = await startSignIn();
     const firstCode = await requestCode();

@@ -27,6 +27,17 @@ describe('POST /commands', () => {
     });
   });
 
+  it('skips a unit that has never reported, although its controller is online', async () => {
+    const office = await startLiveOffice();
+    const { id } = createUnit(office.server, office, { controllerId: office.unit.controllerId });
+    expect(await office.sendCommand({ unitIds: [id], action: 'power', power: true })).toMatchObject(
+      {
+        result: 'skipped',
+        reason: 'controller_offline',
+      }
+    );
+  });
+
   it('skips a unit whose hub is disconnected', async () => {
     const { hubClient, sendCommand } = await startLiveOffice();
     await hubClient.disconnect();

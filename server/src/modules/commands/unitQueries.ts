@@ -18,10 +18,11 @@ export interface UnitRecord {
   lastCommand: Pick<CommandRow, 'id' | 'payload' | 'result' | 'errorCode' | 'finishedAt'> | null;
 }
 
-function getUnavailableReason({ controller, hub }: UnitRecord): UnavailableReason | null {
+function getUnavailableReason({ unit, controller, hub }: UnitRecord): UnavailableReason | null {
   if (controller.isInFault) return 'controller_fault';
   if (!hub.isOnline) return 'hub_offline';
-  return controller.isOnline ? null : 'controller_offline';
+  // A command holds every setting, so before the unit's first report it would send the defaults.
+  return controller.isOnline && unit.hasReported ? null : 'controller_offline';
 }
 
 export function toAcUnit(record: UnitRecord): AcUnit {

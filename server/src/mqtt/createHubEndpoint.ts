@@ -1,7 +1,7 @@
 import type { Socket } from 'node:net';
 import { promisify } from 'node:util';
 
-import { Aedes, type AedesOptions, type AuthenticateError } from 'aedes';
+import { Aedes, type AedesOptions, type AuthenticateError, type Client } from 'aedes';
 
 import type { Context } from '../context.js';
 import type { CoreServices } from '../createCoreServices.js';
@@ -29,23 +29,36 @@ export function createHubEndpoint(context: Context, services: CoreServices) {
   const connections = createHubConnections(context, services.devices);
   const queue = createCommitQueue(context, createMessageHandler(context, services));
 
-  const authenticate: AedesOptions['authenticate'] = (client, username = '', password, done) => {
-    let error: AuthenticateError | null = null;
-    if (!services.devices.verifyHubSecret(username, password?.toString() ?? '')) {
-      error = createConnectError(CONNACK_CODES.badCredentials, 'unknown hub id or wrong secret');
-    } else if (getHubId(client) !== username) {
-      // Otherwise one hub could disconnect another by taking over its client id.
-      error = createConnectError(
+  function findConnectError(client: Client, hubId: string, secret: string) {
+    if (!services.devices.verifyHubSecret(hubId, secret)) {
+      return createConnectError(CONNACK_CODES.badCredentials, 'unknown hub id or wrong secret');
+    }
+    // Otherwise one hub could disconnect another by taking over its client id.
+    if (getHubId(client) !== hubId) {
+      return createConnectError(
         CONNACK_CODES.identifierRejected,
         'client id must start with the hub id'
       );
-    } else if (connections.listClients(username).length >= MAX_CONNECTIONS_PER_HUB) {
-      error = createConnectError(
+    }
+    if (connections.listClients(hubId).length >= MAX_CONNECTIONS_PER_HUB) {
+      return createConnectError(
         CONNACK_CODES.serverUnavailable,
         'too many connections for this hub'
       );
     }
-    done(error, error === null);
+    return null;
+  }
+
+  const authenticate: AedesOptions['authenticate'] = (client, username = '', password, done) => {
+    let connectError: AuthenticateError | null;
+    try {
+      connectError = findConnectError(client, username, password?.toString() ?? '');
+    } catch (error) {
+      // aedes does not catch it, so a failed database read would end the process.
+      logger.error({ err: error }, 'hub authentication failed');
+      connectError = createConnectError(CONNACK_CODES.serverUnavailable, 'database unavailable');
+    }
+    done(connectError, connectError === null);
   };
 
   // aedes sends PUBACK right after this hook, so the commit has to happen inside it.
@@ -69,6 +82,8 @@ export function createHubEndpoint(context: Context, services: CoreServices) {
     connectTimeout: 10 * SECOND_MS,
     drainTimeout: 10 * SECOND_MS,
     maxSubscriptions: 10_000,
+    // A QoS 2 packet stays in memory until the hub releases it; the default admits 250 MB of them.
+    maxInflightInbound: 20,
     preConnect(_client, packet, done) {
       // A persistent session would deliver a command to a hub long after it was skipped or failed.
       packet.clean = true;

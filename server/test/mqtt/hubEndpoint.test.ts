@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createHubTopics } from '../../src/mqtt/protocol.js';
 import { createHub, createOffice, createSensor, createSpace } from '../support/factories.js';
@@ -24,6 +24,20 @@ describe('hub authentication', () => {
     await expect(connectHub(server, otherHub, { clientId: hub.id })).rejects.toThrow(
       'Identifier rejected'
     );
+  });
+
+  it('answers "server unavailable" when the database cannot be read', async () => {
+    const { server, hub } = await startLiveOffice();
+    vi.spyOn(server.services.devices, 'verifyHubSecret').mockImplementation(() => {
+      throw new Error('disk I/O error');
+    });
+    await expect(connectHub(server, hub)).rejects.toThrow('Server unavailable');
+  });
+
+  it("refuses a hub's 33rd connection", async () => {
+    const { server, hub } = await startLiveOffice();
+    for (let count = 1; count < 32; count++) await connectHub(server, hub);
+    await expect(connectHub(server, hub)).rejects.toThrow('Server unavailable');
   });
 
   it('accepts an empty client id', async () => {
@@ -96,6 +110,16 @@ describe('invalid hub messages', () => {
       hubClient.publishReadings(sensor, { tempC: 24 }),
     ]);
     expect((await fetchSpace()).latestReading.tempC).toBe(24);
+  });
+
+  it('closes a connection that leaves 21 QoS 2 messages unreleased', async () => {
+    const { hubClient, hub, fetchDevice } = await startLiveOffice();
+    // A client that reads no PUBREC sends no PUBREL.
+    hubClient.client.stream.unpipe();
+    for (let count = 0; count < 21; count++) {
+      hubClient.client.publish(hubClient.topics.weather, '{"tempC":20}', { qos: 2 });
+    }
+    await expect.poll(async () => (await fetchDevice(hub.id)).status).toBe('offline');
   });
 
   it('closes a connection that announces a packet over 256 KB', async () => {

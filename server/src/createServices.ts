@@ -24,6 +24,7 @@ export function startServices(services: Services): void {
   services.commands.start();
   services.attachments.start();
   services.resolutions.start();
+  services.suggestionRefresher.start();
   services.alerts.start();
   services.automation.start();
 }

@@ -24,6 +24,7 @@ export interface Events {
     commandId: string;
     result: Exclude<CommandLog['result'], 'pending'>;
   };
+  weatherRecorded: { siteId: string; tempC: number; previousTempC: number | null };
   /** Records or weather changed, so open apps refetch. */
   siteChanged: { siteId: string; affectsManagersOnly?: boolean };
   /** The account was deleted, or its role, site or profile was edited by an administrator. */

@@ -19,20 +19,20 @@ describe('a suggestion', () => {
     await hubClient.publishReadings(sensor, { tempC: 26.1, humidityPct: 58 });
     await hubClient.publishWeather({ tempC: 31 });
     expect((await sendFeedback()).suggestion.reason).toBe(
-      'Studio AC: lower by 1 °C to 23 °C. The room is 26.1 °C with 58% humidity. It is 31 °C outside.'
+      'Studio AC: lower by 1\u00a0°C to 23\u00a0°C. The room is 26.1\u00a0°C with 58% humidity. It is 31\u00a0°C outside.'
     );
   });
 
   it('says when it turns the unit on', async () => {
     const { sendFeedback } = await startFeedbackOffice({ unitState: { power: false } });
-    expect((await sendFeedback()).suggestion.reason).toContain('turn it on and lower by 1 °C');
+    expect((await sendFeedback()).suggestion.reason).toContain('turn it on and lower by 1\u00a0°C');
   });
 
   it('states the CO2 value, its band and the need to ventilate for stuffy air', async () => {
     const { hubClient, sensor, sendFeedback } = await startFeedbackOffice();
     await hubClient.publishReadings(sensor, { co2Ppm: 2140 });
     expect((await sendFeedback({ kind: 'stuffy' })).suggestion.reason).toMatch(
-      /2,140 ppm \(poor\).*only ventilation/
+      /2,140\u00a0ppm \(poor\).*only ventilation/
     );
   });
 
@@ -41,7 +41,7 @@ describe('a suggestion', () => {
     const koreanManager = createColleagueClient({ role: 'manager', locale: 'ko' });
     expect(
       (await fetchThread((await sendFeedback()).id, koreanManager)).suggestion.reason
-    ).toContain('1 °C 낮춰 23 °C로 설정');
+    ).toContain('1\u00a0°C 낮춰 23\u00a0°C로 설정');
   });
 
   it('is hidden from the occupant', async () => {
@@ -111,7 +111,7 @@ describe('applying a suggestion', () => {
     const { thread, hubClient, command, fetchMessageBodies } = await startApplying();
     await hubClient.publishAck(command);
     expect(await fetchMessageBodies(thread.id)).toEqual([
-      expect.stringContaining('Studio AC was lowered by 1 °C to 23 °C.'),
+      expect.stringContaining('Studio AC was lowered by 1\u00a0°C to 23\u00a0°C.'),
     ]);
   });
 

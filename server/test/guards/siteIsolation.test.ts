@@ -18,6 +18,14 @@ describe("another site's manager", () => {
     expect(phone.events).toEqual([]);
   });
 
+  it("does not learn a thread's id from its suggestion's id", async () => {
+    const { server, sendFeedback } = await startFeedbackOffice();
+    const { id, suggestion } = await sendFeedback();
+    const otherManagerClient = server.createClient(createOffice(server).manager);
+    const response = await otherManagerClient.post(`/suggestions/${suggestion.id}/apply`);
+    expect(response.text).not.toContain(id);
+  });
+
   it('sees none of the command log', async () => {
     const { server, sendCommand } = await startLiveOffice();
     await sendCommand(POWER_OFF);

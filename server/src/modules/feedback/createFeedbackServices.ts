@@ -5,6 +5,7 @@ import { createFeedbackService } from './feedbackService.js';
 import { createMessageService } from './messageService.js';
 import { createResolutionService } from './resolutionService.js';
 import { createSuggestionQueries } from './suggestionQueries.js';
+import { createSuggestionRefresher } from './suggestionRefresher.js';
 import { createSuggestionUpdater } from './suggestionUpdater.js';
 import { createThreadActivity } from './threadActivity.js';
 import { createThreadQueries } from './threadQueries.js';
@@ -21,7 +22,13 @@ export function createFeedbackServices(context: Context, core: CoreServices) {
     messages,
   });
 
-  const services = { attachments, threads, threadActivity, messages };
+  const suggestionRefresher = createSuggestionRefresher(context, {
+    threads,
+    threadActivity,
+    suggestionUpdater,
+  });
+
+  const services = { attachments, threads, threadActivity, messages, suggestionRefresher };
   const dependencies = { ...core, ...services, suggestionUpdater };
   return {
     ...services,

@@ -68,9 +68,13 @@ function proposeForStuffy(
 
 const RULE_BY_KIND = { hot: proposeForHot, cold: proposeForCold, stuffy: proposeForStuffy };
 
+export function isHotWeather(outdoorTempC: number | null): boolean {
+  return outdoorTempC !== null && outdoorTempC > HOT_OUTDOOR_C;
+}
+
 /** Picks the unit where a change helps most and the change, or says why there is none. */
 export function proposeChange(kind: Kind, units: AcUnit[], outdoorTempC: number | null): Outcome {
-  const isHotOutdoors = outdoorTempC !== null && outdoorTempC > HOT_OUTDOOR_C;
+  const isHotOutdoors = isHotWeather(outdoorTempC);
   const getRank = RANK_BY_KIND[kind];
 
   const outcomes = units

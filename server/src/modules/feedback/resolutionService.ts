@@ -12,27 +12,47 @@ import {
 import { MINUTE_MS } from '../../durations.js';
 import { ProblemError, requireRecord } from '../../problem.js';
 import type { ActiveUser } from '../auth/activeUser.js';
+import { listChangedSettings, type UnitSettings } from '../commands/unitSettings.js';
 import { renderAssistantMessage } from './assistantText.js';
 import type { MessageService } from './messageService.js';
 import type { Feedback } from './schemas.js';
-import type { SuggestionUpdater } from './suggestionUpdater.js';
+import type { SuggestionRefresher } from './suggestionRefresher.js';
 import type { ThreadActivity } from './threadActivity.js';
 import type { ThreadQueries } from './threadQueries.js';
 import { translateFeedback } from './translations.js';
 import type { AssistantMessage } from './types.js';
+import { isReadableBy } from './unreadQueries.js';
 
 interface Dependencies extends Pick<CoreServices, 'commands' | 'units'> {
   threads: ThreadQueries;
   threadActivity: ThreadActivity;
   messages: MessageService;
-  suggestionUpdater: SuggestionUpdater;
+  suggestionRefresher: SuggestionRefresher;
+}
+
+/** The unit's confirmed value for each proposed change; a hub may apply less than was asked. */
+function getAppliedSettings(
+  { current, proposed }: SuggestionRow,
+  unit: UnitSettings
+): UnitSettings {
+  const changes = listChangedSettings(current, proposed).map(name => [name, unit[name]] as const);
+  return { ...current, ...Object.fromEntries(changes) };
+}
+
+function createOutdatedError(suggestionId: string): ProblemError {
+  const message = `suggestion ${suggestionId} was recomputed because its conditions changed`;
+  return new ProblemError('suggestion_outdated', message);
+}
+
+function requireOpenThread({ id, state, closedAt }: FeedbackRow): void {
+  if (closedAt !== null)
+    throw new ProblemError('feedback_closed', `feedback ${id} is already ${state}`);
 }
 
 /** The ways a thread ends: an applied suggestion, a dismissal, or a manager's own resolution. */
 export function createResolutionService(context: Context, dependencies: Dependencies) {
-  const { db, clock, events, scheduler, runTransaction, runAfterCommit } = context;
-  const { units, threads, threadActivity, messages, suggestionUpdater } = dependencies;
-  const changedSpaceIds = new Set<string>();
+  const { db, clock, events, scheduler, runTransaction } = context;
+  const { units, threads, threadActivity, messages, suggestionRefresher } = dependencies;
 
   const selectFinishedApplications = db
     .select({ suggestion: suggestions, command: commands })
@@ -81,13 +101,12 @@ export function createResolutionService(context: Context, dependencies: Dependen
 
   function finishApplication(suggestion: SuggestionRow, command: CommandRow): void {
     const thread = threads.getThread(suggestion.feedbackId);
-    const unitName = units.getSiteUnitRecord(thread.siteId, suggestion.unitId).unit.name;
-    if (command.result === 'ok') {
-      closeThread(
-        thread,
-        { code: 'applied', unitName, before: suggestion.current, after: suggestion.proposed },
-        command.userId
-      );
+    const { unit } = units.getSiteUnitRecord(thread.siteId, suggestion.unitId);
+    const unitName = unit.name;
+    const before = suggestion.current;
+    const after = getAppliedSettings(suggestion, unit);
+    if (command.result === 'ok' && listChangedSettings(before, after).length > 0) {
+      closeThread(thread, { code: 'applied', unitName, before, after }, command.userId);
       return;
     }
     db.update(suggestions).set({ commandId: null }).where(eq(suggestions.id, suggestion.id)).run();
@@ -101,36 +120,14 @@ export function createResolutionService(context: Context, dependencies: Dependen
     }
   }
 
-  function refreshSuggestion(thread: FeedbackRow): boolean {
-    return runTransaction(() => {
-      const isReplaced = suggestionUpdater.refreshSuggestion(thread);
-      if (isReplaced) threadActivity.publishThread(thread.id);
-      return isReplaced;
-    });
-  }
-
-  function refreshChangedSpaces(): void {
-    const spaceIds = [...changedSpaceIds];
-    changedSpaceIds.clear();
-    const openThreads = spaceIds.flatMap(threads.listOpenThreads);
-    if (openThreads.length > 0) runTransaction(() => openThreads.forEach(refreshSuggestion));
-  }
-
-  /** The refresh queues behind the commit's other events, so a bulk change syncs the disk once. */
-  function queueRefresh(spaceId: string): void {
-    const isQueued = changedSpaceIds.size > 0;
-    changedSpaceIds.add(spaceId);
-    if (!isQueued)
-      runAfterCommit(() => scheduler.runNow('refresh suggestions', refreshChangedSpaces));
-  }
-
   function getUnhandledSuggestion(manager: ActiveUser, id: string) {
-    const suggestion = requireRecord(
-      db.select().from(suggestions).where(eq(suggestions.id, id)).get(),
-      'suggestion',
-      id
-    );
-    const thread = threads.getReadableThread(manager, suggestion.feedbackId);
+    const row = db
+      .select({ suggestion: suggestions, thread: feedback })
+      .from(suggestions)
+      .innerJoin(feedback, eq(feedback.id, suggestions.feedbackId))
+      .where(and(eq(suggestions.id, id), isReadableBy(manager)))
+      .get();
+    const { suggestion, thread } = requireRecord(row, 'suggestion', id);
     if (suggestion.status !== 'new' || suggestion.commandId !== null) {
       throw new ProblemError(
         'suggestion_handled',
@@ -138,6 +135,7 @@ export function createResolutionService(context: Context, dependencies: Dependen
       );
     }
     requireOpenThread(thread);
+    if (suggestion.isOutdated) throw createOutdatedError(id);
     return { suggestion, thread };
   }
 
@@ -147,20 +145,11 @@ export function createResolutionService(context: Context, dependencies: Dependen
       // Covers a crash or a failed write between a command's outcome and its thread's.
       scheduler.runEvery(MINUTE_MS, 'finish applied suggestions', finishApplications);
       finishApplications();
-
-      events.subscribe('unitChanged', ({ unit }) => {
-        if (unit.state !== 'pending') queueRefresh(unit.spaceId);
-      });
     },
 
     applySuggestion(manager: ActiveUser, id: string): Feedback {
       const { suggestion, thread } = getUnhandledSuggestion(manager, id);
-      if (suggestion.isOutdated || refreshSuggestion(thread)) {
-        throw new ProblemError(
-          'suggestion_outdated',
-          `suggestion ${id} was recomputed because its conditions changed`
-        );
-      }
+      if (suggestionRefresher.refreshThread(thread)) throw createOutdatedError(id);
 
       runTransaction(() => {
         const request = {
@@ -197,9 +186,4 @@ export function createResolutionService(context: Context, dependencies: Dependen
       return threads.getFeedback(manager, thread.id);
     },
   };
-}
-
-function requireOpenThread({ id, state, closedAt }: FeedbackRow): void {
-  if (closedAt !== null)
-    throw new ProblemError('feedback_closed', `feedback ${id} is already ${state}`);
 }

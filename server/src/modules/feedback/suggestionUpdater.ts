@@ -24,7 +24,7 @@ function isSameProposal({ unitId, current, proposed }: SuggestionRow, proposal: 
   return isDeepStrictEqual({ unitId, current, proposed }, proposal);
 }
 
-/** Keeps an open thread's suggestion in step with its kind, its units and the weather. */
+/** Recomputes an open thread's suggestion from its kind, its units and the weather. */
 export function createSuggestionUpdater({ db }: Context, dependencies: Dependencies) {
   const { sites, spaces, units, suggestionQueries, messages } = dependencies;
 
@@ -34,6 +34,21 @@ export function createSuggestionUpdater({ db }: Context, dependencies: Dependenc
       units.listSpaceUnits(spaceId),
       sites.getOutdoorWeather(siteId)?.tempC ?? null
     );
+  }
+
+  function isSuggestionOutdated(
+    thread: FeedbackRow,
+    existing: SuggestionRow | undefined,
+    outcome: ReturnType<typeof proposeChange>
+  ): boolean {
+    if ('proposed' in outcome) return !existing || !isSameProposal(existing, outcome);
+    // Deleting a unit deletes its suggestion, and leaves the thread's state behind.
+    if (!existing) return thread.state === 'suggested';
+
+    const isUnitInSpace = units.findUnitRecord(existing.unitId)?.unit.spaceId === thread.spaceId;
+    // A hub that drops for a moment must not post a message to every open thread.
+    const isOnlyUnreachable = isUnitInSpace && outcome.withheldCause === 'no_available_unit';
+    return !isOnlyUnreachable;
   }
 
   function replaceSuggestion(thread: FeedbackRow, outcome = computeOutcome(thread)): void {
@@ -70,12 +85,7 @@ export function createSuggestionUpdater({ db }: Context, dependencies: Dependenc
       if (existing?.commandId) return false;
 
       const outcome = computeOutcome(thread);
-      const isOutdated =
-        'proposed' in outcome
-          ? !existing || !isSameProposal(existing, outcome)
-          : // A hub that drops for a moment must not post a message to every open thread.
-            thread.state === 'suggested' &&
-            !(existing && outcome.withheldCause === 'no_available_unit');
+      const isOutdated = isSuggestionOutdated(thread, existing, outcome);
       if (isOutdated) replaceSuggestion(thread, outcome);
       return isOutdated;
     },

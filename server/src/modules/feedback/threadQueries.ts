@@ -120,6 +120,12 @@ export function createThreadQueries({ db }: Context, suggestionQueries: Suggesti
     /** Not scoped by reader: for ids that come from the database, not from a caller. */
     getThread: (id: string): FeedbackRow => requireRecord(selectThread.get({ id }), 'feedback', id),
     listOpenThreads: (spaceId: string): FeedbackRow[] => selectOpenInSpace.all({ spaceId }),
+    listOpenSiteThreads: (siteId: string): FeedbackRow[] =>
+      db
+        .select()
+        .from(feedback)
+        .where(and(eq(feedback.siteId, siteId), isNull(feedback.closedAt)))
+        .all(),
     getFeedback: (reader: ActiveUser, id: string): Feedback =>
       createThreadView(getReadableThread(reader, id))(reader),
 

@@ -90,4 +90,3 @@ export const presetSchema = z
 export const siteEventSchema = z
   .object({ siteId: z.string() })
   .meta({ id: 'SiteEvent', description: "The site's records or weather changed: refetch." });
-export type SiteEvent = z.infer<typeof siteEventSchema>;

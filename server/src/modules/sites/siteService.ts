@@ -67,6 +67,12 @@ export function createSiteService({ db, clock, events }: Context) {
       const outdoorWeather = { ...report, at: formatTimestamp(clock.now()) };
       db.update(sites).set({ outdoorWeather }).where(eq(sites.id, siteId)).run();
 
+      events.publish('weatherRecorded', {
+        siteId,
+        tempC: report.tempC,
+        previousTempC: previous?.tempC ?? null,
+      });
+
       // Every open app refetches on this event, so a change within one degree does not raise it.
       const isUnchanged =
         previous?.condition === report.condition &&

@@ -53,6 +53,16 @@ test('turns auto mode off in the spaces of a deleted preset', async () => {
   expect(body).toMatchObject({ autoMode: false, presetId: null });
 });
 
+test('withdraws a suggestion whose unit is deleted', async () => {
+  const { server, site, unit, sendFeedback, fetchThread } = await startFeedbackOffice();
+  const browser = await signInAdministrator(server);
+  const thread = await sendFeedback();
+
+  await browser.submit(`/admin/sites/${site.id}/units/${unit.id}/delete`);
+
+  expect(await fetchThread(thread.id)).toMatchObject({ state: 'open', suggestion: null });
+});
+
 test('deletes a used site once everything in it is deleted', async () => {
   const office = await startFeedbackOffice();
   const { server, site, hub, space, sensor, unit, manager, occupant } = office;

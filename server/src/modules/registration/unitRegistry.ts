@@ -1,9 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Context } from '../../context.js';
 import { type ListQuery, matchSearch, selectPage } from '../../db/paging.js';
 import { commands, units } from '../../db/schema/commands.js';
 import { devices } from '../../db/schema/devices.js';
+import { feedback, suggestions } from '../../db/schema/feedback.js';
 import { spaces } from '../../db/schema/sites.js';
 import { parseFields } from '../../fieldErrors.js';
 import { generateId } from '../../secrets.js';
@@ -25,6 +26,18 @@ export function createUnitRegistry(context: Context) {
     requireSiteDevice(db, siteId, 'controller', unit.controllerId);
     requireUniqueName(db, units, unit, eq(units.spaceId, unit.spaceId));
     return unit;
+  }
+
+  /** A unit's suggestions are deleted with it, so their threads must not stay `suggested`. */
+  function withdrawSuggestions(unitId: string): void {
+    const threadIds = db
+      .select({ id: suggestions.feedbackId })
+      .from(suggestions)
+      .where(and(eq(suggestions.unitId, unitId), eq(suggestions.isOutdated, false)));
+    db.update(feedback)
+      .set({ state: 'open' })
+      .where(and(eq(feedback.state, 'suggested'), inArray(feedback.id, threadIds)))
+      .run();
   }
 
   return {
@@ -68,7 +81,10 @@ export function createUnitRegistry(context: Context) {
     ],
 
     deleteUnit(siteId: string, id: string): void {
-      changeSite(context, siteId, () => db.delete(units).where(isUnitOfSite(siteId, id)).run());
+      changeSite(context, siteId, () => {
+        withdrawSuggestions(id);
+        db.delete(units).where(isUnitOfSite(siteId, id)).run();
+      });
     },
   };
 }

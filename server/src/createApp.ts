@@ -16,12 +16,6 @@ import { createFeedbackRoutes } from './modules/feedback/routes.js';
 import { createSiteRoutes } from './modules/sites/routes.js';
 import { ProblemError } from './problem.js';
 
-/**
- * Each chunk of output waits for a turn of the event loop. With zlib's 16 KB, the uncompressed
- * responses of a reconnecting office pile up in memory.
- */
-const COMPRESSION_CHUNK_BYTES = 256 * 1024;
-
 export function createApp(
   context: Context,
   services: Services,
@@ -55,10 +49,7 @@ export function createApp(
       },
     }),
     helmet(),
-    compression({
-      chunkSize: COMPRESSION_CHUNK_BYTES,
-      brotli: { chunkSize: COMPRESSION_CHUNK_BYTES },
-    }),
+    compression(),
     ...middleware
   );
   app.use('/admin', createAdminRouter(context, services));

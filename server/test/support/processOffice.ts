@@ -12,6 +12,8 @@ export async function spawnOffices(officeCount) {
   const testServer = await startTestServer({ clock: createFakeClock(Date.now()) });
   const records = Array.from({ length: officeCount }, () => createOffice(testServer));
   await testServer.stop();
+  // Another process can bind the released ports before `testServer` starts again.
+  Object.assign(testServer.config, { port: 0, mqttPort: 0 });
   const serverProcess = await spawnServer({
     ...REQUIRED_VARIABLES,
     DATA_DIR: testServer.config.dataDirectory,

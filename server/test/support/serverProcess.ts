@@ -13,9 +13,13 @@ export async function spawnServer(variables) {
   const child = spawn(process.execPath, ['--import', 'tsx', MAIN_FILE], {
     env: { PORT: '0', MQTT_PORT: '0', ...variables },
   });
-  onTestFinished(() => child.kill('SIGKILL'));
   const errorOutput = text(child.stderr);
   const exited = once(child, 'exit');
+  // Waiting for the exit keeps the process from writing to a data directory that is being removed.
+  onTestFinished(async () => {
+    child.kill('SIGKILL');
+    await exited;
+  });
 
   const [firstLine] = await Promise.race([
     once(createInterface(child.stdout), 'line'),

@@ -26,7 +26,7 @@ interface Acknowledgement {
   errorCode?: string;
 }
 
-/** Applies what the hub says about a unit. Confirmed settings are written nowhere else. */
+/** Applies state reports and acknowledgements. Confirmed settings are written nowhere else. */
 export function createUnitReportService({ db, clock }: Context, commandWriter: CommandWriter) {
   const selectNewerConfirmation = db
     .select({ id: commands.id })

@@ -113,7 +113,7 @@ export function createFeedbackService(context: Context, dependencies: Dependenci
           }),
       }),
     });
-    threadActivity.publishWithNeighbors(thread);
+    threadActivity.publishSpaceThreads(thread);
     return thread.id;
   }
 

@@ -96,7 +96,7 @@ export function createResolutionService(context: Context, dependencies: Dependen
         body: renderAssistantMessage(locale, message),
       }),
     });
-    threadActivity.publishWithNeighbors(thread);
+    threadActivity.publishSpaceThreads(thread);
   }
 
   function finishApplication(suggestion: SuggestionRow, command: CommandRow): void {
@@ -111,7 +111,7 @@ export function createResolutionService(context: Context, dependencies: Dependen
     }
     db.update(suggestions).set({ commandId: null }).where(eq(suggestions.id, suggestion.id)).run();
     messages.addAssistantMessage(thread, { code: 'apply_failed', unitName });
-    threadActivity.publishWithNeighbors(thread);
+    threadActivity.publishSpaceThreads(thread);
   }
 
   function finishApplications(): void {
@@ -168,7 +168,7 @@ export function createResolutionService(context: Context, dependencies: Dependen
           .set({ commandId: result.commandId })
           .where(eq(suggestions.id, id))
           .run();
-        threadActivity.publishWithNeighbors(thread);
+        threadActivity.publishSpaceThreads(thread);
       });
       return threads.getFeedback(manager, thread.id);
     },

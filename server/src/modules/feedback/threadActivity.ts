@@ -11,7 +11,7 @@ import { countUnreadFeedback } from './unreadQueries.js';
 
 interface Activity {
   kind: 'feedback' | 'reply' | 'resolution';
-  /** Who caused it; they are not told. */
+  /** The user who caused it, and who gets no notification. */
   actorId: string | null;
   createText: (
     locale: Locale,
@@ -19,7 +19,7 @@ interface Activity {
   ) => Pick<Notification, 'title' | 'body'>;
 }
 
-/** Tells a thread's readers what happened: unread marks, notifications and live events. */
+/** Publishes a thread's activity to its readers: unread marks, notifications and live events. */
 export function createThreadActivity(
   { db, clock, events }: Context,
   core: CoreServices,
@@ -47,7 +47,7 @@ export function createThreadActivity(
     publishThread,
 
     /** A thread's warnings depend on the other threads of its space, so those are sent too. */
-    publishWithNeighbors({ id, spaceId }: FeedbackRow): void {
+    publishSpaceThreads({ id, spaceId }: FeedbackRow): void {
       const openIds = threads.listOpenThreads(spaceId).map(thread => thread.id);
       new Set([id, ...openIds]).forEach(publishThread);
     },

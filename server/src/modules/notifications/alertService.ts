@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import type { CoreServices } from '../../createCoreServices.js';
 import { activeAlerts } from '../../db/schema/alerts.js';
-import { devices } from '../../db/schema/devices.js';
+import { type DeviceRow, devices } from '../../db/schema/devices.js';
 import { MINUTE_MS, SECOND_MS } from '../../durations.js';
 import type { Events } from '../../events.js';
 import type { Locale } from '../../translations/locale.js';
@@ -69,16 +69,16 @@ export function createAlertService(context: Context, { notifications, spaces }: 
     });
   }
 
+  /** A hub that never connected is not lost, and the server's own downtime does not count. */
+  function isHubLost({ isOnline, lastSeen }: DeviceRow, startedAt: number): boolean {
+    if (isOnline || lastSeen === null) return false;
+    return clock.now() - Math.max(lastSeen, startedAt) >= HUB_LOSS_DELAY_MS;
+  }
+
   function checkHubs(startedAt: number): void {
     for (const hub of db.select().from(devices).where(eq(devices.kind, 'hub')).all()) {
       if (hub.isOnline) clearAlert(hub.id);
-      // A hub that never connected is not lost, and the server's own downtime does not count.
-      if (
-        hub.isOnline ||
-        hub.lastSeen === null ||
-        clock.now() - Math.max(hub.lastSeen, startedAt) < HUB_LOSS_DELAY_MS
-      )
-        continue;
+      if (!isHubLost(hub, startedAt)) continue;
 
       raiseAlert(hub.siteId, hub.id, {
         kind: 'hub',

@@ -4,7 +4,7 @@ import { type ApiResult, isSessionError } from '~common/api/apiResult';
 import type { Endpoint, RequestArguments } from '~common/api/endpoints';
 import { getServices } from '~common/sagas/getServices';
 import { requestFailed } from '~features/Connectivity/connectivitySlice';
-import { selectToken, signedOut } from '~features/Session/sessionSlice';
+import { selectIsSignedIn, signedOut } from '~features/Session/sessionSlice';
 
 /**
  * Sends a request for the signed-in account and returns its result. No response puts the app in
@@ -17,11 +17,10 @@ export function* callApi<E extends Endpoint>(endpoint: E, ...options: RequestArg
 
 /** Applies `callApi`'s offline and sign-out handling to any request. */
 export function* trackRequest<Data>(sendRequest: () => Promise<ApiResult<Data>>) {
-  const requestToken = yield* select(selectToken);
   const result = yield* call(sendRequest);
 
-  // A late response to an earlier session must not sign out the current one.
-  if (requestToken === null || requestToken !== (yield* select(selectToken))) return result;
+  // Sign-in shows its own errors.
+  if (!(yield* select(selectIsSignedIn))) return result;
 
   if (!result.ok && result.error.code === 'offline') {
     yield* put(requestFailed());

@@ -8,13 +8,18 @@ import {
   selectThreadById,
 } from '~features/Feedback/feedbackSelectors';
 
+import { createDeferred } from '../../support/createDeferred';
 import { startStore } from '../../support/startStore';
 
 jest.useFakeTimers();
 
 async function changeAccount({ api, socket }, changes) {
-  api.setHandler('GET /me', () => createSuccess(createUser(changes)));
+  // The account arrives last, after the responses that its change discards.
+  const response = createDeferred();
+  api.setHandler('GET /me', () => response.promise);
   socket.emit('site', { siteId: 'site-1' });
+  await jest.advanceTimersByTimeAsync(2000);
+  response.resolve(createSuccess(createUser(changes)));
   await jest.advanceTimersByTimeAsync(2000);
 }
 

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createPreset } from '../support/factories.js';
+import { controllerStates } from '../../src/db/schema/automation.js';
+import { createUnitRegistry } from '../../src/modules/registration/unitRegistry.js';
+import { createPreset, createSpace } from '../support/factories.js';
 import { COOLING } from '../support/liveOffice.js';
 import { startAutoModeOffice } from './autoModeOffice.js';
 
@@ -39,6 +41,14 @@ describe('auto mode', () => {
     await office.sendVotes('hot', 3);
     await office.advanceMinutes(30);
     expect(office.listAutoCommands()).toEqual([]);
+  });
+
+  it('discards what it learned about a unit that moves to another space', async () => {
+    const { server, site, unit, advanceMinutes } = await startEnabledOffice();
+    await advanceMinutes(15);
+    const spaceId = createSpace(server, site, { name: 'Lounge' }).id;
+    createUnitRegistry(server.context).updateUnit(site.id, unit.id, { ...unit, spaceId });
+    expect(server.db.select().from(controllerStates).all()).toEqual([]);
   });
 
   it('ignores dismissed feedback', async () => {

@@ -1,15 +1,15 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import type { Context } from '../../context.js';
 import { type ListQuery, matchSearch, selectPage } from '../../db/paging.js';
+import { controllerStates } from '../../db/schema/automation.js';
 import { commands, units } from '../../db/schema/commands.js';
 import { devices } from '../../db/schema/devices.js';
-import { feedback, suggestions } from '../../db/schema/feedback.js';
 import { spaces } from '../../db/schema/sites.js';
 import { parseFields } from '../../fieldErrors.js';
 import { generateId } from '../../secrets.js';
 import { changeSite } from './changeSite.js';
-import { requireSiteDevice, requireSiteSpace, requireUniqueName } from './constraints.js';
+import { hasRow, requireSiteDevice, requireSiteSpace, requireUniqueName } from './constraints.js';
 import { findDependents } from './dependents.js';
 import { unitFormSchema } from './schemas.js';
 import { SPACE_ORDER } from './spaceOrder.js';
@@ -26,18 +26,6 @@ export function createUnitRegistry(context: Context) {
     requireSiteDevice(db, siteId, 'controller', unit.controllerId);
     requireUniqueName(db, units, unit, eq(units.spaceId, unit.spaceId));
     return unit;
-  }
-
-  /** A unit's suggestions are deleted with it, so their threads must not stay `suggested`. */
-  function withdrawSuggestions(unitId: string): void {
-    const threadIds = db
-      .select({ id: suggestions.feedbackId })
-      .from(suggestions)
-      .where(and(eq(suggestions.unitId, unitId), eq(suggestions.isOutdated, false)));
-    db.update(feedback)
-      .set({ state: 'open' })
-      .where(and(eq(feedback.state, 'suggested'), inArray(feedback.id, threadIds)))
-      .run();
   }
 
   return {
@@ -65,9 +53,13 @@ export function createUnitRegistry(context: Context) {
 
     updateUnit(siteId: string, id: string, input: unknown): void {
       const unit = parseUnit(siteId, id, input);
-      changeSite(context, siteId, () =>
-        db.update(units).set(unit).where(isUnitOfSite(siteId, id)).run()
-      );
+      changeSite(context, siteId, () => {
+        // The learned bias is relative to the old space's sensor.
+        if (hasRow(db, units, and(isUnitOfSite(siteId, id), ne(units.spaceId, unit.spaceId)))) {
+          db.delete(controllerStates).where(eq(controllerStates.unitId, id)).run();
+        }
+        db.update(units).set(unit).where(isUnitOfSite(siteId, id)).run();
+      });
     },
 
     listDependents: (id: string) => [
@@ -81,10 +73,7 @@ export function createUnitRegistry(context: Context) {
     ],
 
     deleteUnit(siteId: string, id: string): void {
-      changeSite(context, siteId, () => {
-        withdrawSuggestions(id);
-        db.delete(units).where(isUnitOfSite(siteId, id)).run();
-      });
+      changeSite(context, siteId, () => db.delete(units).where(isUnitOfSite(siteId, id)).run());
     },
   };
 }

@@ -2,7 +2,7 @@ import type { Context } from '../../src/context.js';
 import type { Services } from '../../src/createServices.js';
 import { controllerStates } from '../../src/db/schema/automation.js';
 import { DAY_MS, HOUR_MS } from '../../src/durations.js';
-import { formatLocalDate } from '../../src/modules/automation/schedules/occurrences.js';
+import { formatLocalDate } from '../../src/localTime.js';
 import { AUTO_MODE_SPACE_ID, DEMO_SITE } from '../demoOffice.js';
 
 /** Part of the bias is already learned, so the first evaluation changes the setpoint. */

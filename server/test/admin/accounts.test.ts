@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { getDataPaths } from '../../src/db/dataDirectory.js';
 import { createSite } from '../support/factories.js';
@@ -28,7 +28,7 @@ async function startAccountConsole() {
 }
 
 describe('adding an account', () => {
-  test('lets it sign in to the app with its role', async () => {
+  it('lets it sign in to the app with its role', async () => {
     const { site, addAccount, signInToApp } = await startAccountConsole();
 
     await addAccount({ email: 'New@Example.com', displayName: 'Facilities', role: 'manager' });
@@ -39,7 +39,7 @@ describe('adding an account', () => {
     });
   });
 
-  test('rejects an address that is in use', async () => {
+  it('rejects an address that is in use', async () => {
     const { manager, addAccount } = await startAccountConsole();
 
     const page = await addAccount({ email: manager.email, displayName: 'Facilities' });
@@ -47,7 +47,7 @@ describe('adding an account', () => {
     expect(page.getFieldError('email')).toBe('Another account has this address.');
   });
 
-  test('keeps its name out of the sign-in mail', async () => {
+  it('keeps its name out of the sign-in mail', async () => {
     const { server, addAccount, signInToApp } = await startAccountConsole();
     await addAccount({ email: 'new@example.com', displayName: '<script>=1+1' });
 
@@ -59,7 +59,7 @@ describe('adding an account', () => {
 });
 
 describe('editing an account', () => {
-  test('applies a new role at once', async () => {
+  it('applies a new role at once', async () => {
     const { occupantClient, submitOccupantForm } = await startAccountConsole();
 
     await submitOccupantForm('edit', { role: 'manager' });
@@ -67,7 +67,7 @@ describe('editing an account', () => {
     expect((await occupantClient.get('/commands')).status).toBe(200);
   });
 
-  test('clears the home space on a move to another site', async () => {
+  it('clears the home space on a move to another site', async () => {
     const { server, occupantClient, submitOccupantForm } = await startAccountConsole();
     const siteId = createSite(server, { name: 'Annex' }).id;
 
@@ -76,7 +76,7 @@ describe('editing an account', () => {
     expect((await occupantClient.get('/me')).body).toMatchObject({ siteId, homeSpaceId: null });
   });
 
-  test('signs it out when its address changes', async () => {
+  it('signs it out when its address changes', async () => {
     const { occupantClient, submitOccupantForm } = await startAccountConsole();
 
     await submitOccupantForm('edit', { email: 'successor@example.com' });
@@ -86,7 +86,7 @@ describe('editing an account', () => {
 });
 
 describe('deleting an account', () => {
-  test('closes its open socket', async () => {
+  it('closes its open socket', async () => {
     const { server, occupant, submitOccupantForm } = await startAccountConsole();
     const disconnection = once((await connectSocket(server, occupant)).socket, 'disconnect');
 
@@ -95,7 +95,7 @@ describe('deleting an account', () => {
     expect((await disconnection)[0]).toBe('io server disconnect');
   });
 
-  test('erases its name and push token', async () => {
+  it('erases its name and push token', async () => {
     const { server, occupant, occupantClient, submitOccupantForm } = await startAccountConsole();
     await occupantClient
       .patch('/me')
@@ -110,7 +110,7 @@ describe('deleting an account', () => {
     });
   });
 
-  test('erases its attachments', async () => {
+  it('erases its attachments', async () => {
     const { server, uploadAttachment, submitOccupantForm } = await startAccountConsole();
     await uploadAttachment(Buffer.from('draught by the window'), 'note.txt').expect(200);
 
@@ -119,7 +119,7 @@ describe('deleting an account', () => {
     expect(readdirSync(getDataPaths(server.config.dataDirectory).attachmentDirectory)).toEqual([]);
   });
 
-  test('keeps its threads, without a name', async () => {
+  it('keeps its threads, without a name', async () => {
     const { sendFeedback, fetchThread, submitOccupantForm } = await startAccountConsole();
     const { id } = await sendFeedback({ comment: 'Warm by the window' });
 
@@ -131,7 +131,7 @@ describe('deleting an account', () => {
     });
   });
 
-  test('keeps its address from being added again', async () => {
+  it('keeps its address from being added again', async () => {
     const { occupant, addAccount, submitOccupantForm } = await startAccountConsole();
     await submitOccupantForm('delete');
 
@@ -142,7 +142,7 @@ describe('deleting an account', () => {
 });
 
 describe('restoring an account', () => {
-  test('requires a name', async () => {
+  it('requires a name', async () => {
     const { submitOccupantForm } = await startAccountConsole();
     await submitOccupantForm('delete');
 
@@ -151,7 +151,7 @@ describe('restoring an account', () => {
     expect(page.getFieldError('displayName')).toBe('This is required.');
   });
 
-  test('lets its address sign in again', async () => {
+  it('lets its address sign in again', async () => {
     const { occupant, signInToApp, submitOccupantForm } = await startAccountConsole();
     await submitOccupantForm('delete');
 
@@ -160,7 +160,7 @@ describe('restoring an account', () => {
     expect((await signInToApp(occupant.email)).status).toBe(200);
   });
 
-  test('does not revive its old sessions', async () => {
+  it('does not revive its old sessions', async () => {
     const { occupantClient, submitOccupantForm } = await startAccountConsole();
     await submitOccupantForm('delete');
 

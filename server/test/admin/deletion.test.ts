@@ -1,10 +1,10 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { createPreset, createSite, createSpace, createUser } from '../support/factories.js';
 import { startFeedbackOffice } from '../support/feedbackOffice.js';
 import { signInAdministrator, startConsole } from './consoleClient.js';
 
-test('names the records that keep a space from being deleted', async () => {
+it('names the records that keep a space from being deleted', async () => {
   const { browser, sitePath, space } = await startConsole();
 
   const page = await browser.openPage(`${sitePath}/spaces/${space.id}/delete`);
@@ -13,7 +13,7 @@ test('names the records that keep a space from being deleted', async () => {
   expect(page.text).toMatch(/Studio sensor.*Studio controller.*Studio AC/s);
 });
 
-test.each([
+it.each([
   ['site', () => ''],
   ['space', ({ space }) => `/spaces/${space.id}`],
   ['hub', ({ hub }) => `/hubs/${hub.id}`],
@@ -24,7 +24,7 @@ test.each([
   expect((await browser.post(`${sitePath}${getSubpath(office)}/delete`)).status).toBe(409);
 });
 
-test("warns that a sensor's readings are deleted with it", async () => {
+it("warns that a sensor's readings are deleted with it", async () => {
   const { browser, sitePath, sensor } = await startConsole();
 
   const page = await browser.openPage(`${sitePath}/sensors/${sensor.id}/delete`);
@@ -32,7 +32,7 @@ test("warns that a sensor's readings are deleted with it", async () => {
   expect(page.text).toContain('readings are deleted with it');
 });
 
-test('clears the home space of accounts when that space is deleted', async () => {
+it('clears the home space of accounts when that space is deleted', async () => {
   const { server, browser, sitePath, site } = await startConsole();
   const space = createSpace(server, site, { name: 'Lounge' });
   const user = createUser(server, site, { homeSpaceId: space.id });
@@ -42,7 +42,7 @@ test('clears the home space of accounts when that space is deleted', async () =>
   expect((await server.createClient(user).get('/me')).body.homeSpaceId).toBeNull();
 });
 
-test('turns auto mode off in the spaces of a deleted preset', async () => {
+it('turns auto mode off in the spaces of a deleted preset', async () => {
   const { server, browser, sitePath, site, manager } = await startConsole();
   const preset = createPreset(server, site);
   const space = createSpace(server, site, { name: 'Lounge', presetId: preset.id, autoMode: true });
@@ -53,7 +53,7 @@ test('turns auto mode off in the spaces of a deleted preset', async () => {
   expect(body).toMatchObject({ autoMode: false, presetId: null });
 });
 
-test('withdraws a suggestion whose unit is deleted', async () => {
+it('withdraws a suggestion whose unit is deleted', async () => {
   const { server, site, unit, sendFeedback, fetchThread } = await startFeedbackOffice();
   const browser = await signInAdministrator(server);
   const thread = await sendFeedback();
@@ -63,7 +63,7 @@ test('withdraws a suggestion whose unit is deleted', async () => {
   expect(await fetchThread(thread.id)).toMatchObject({ state: 'open', suggestion: null });
 });
 
-test('deletes a used site once everything in it is deleted', async () => {
+it('deletes a used site once everything in it is deleted', async () => {
   const office = await startFeedbackOffice();
   const { server, site, hub, space, sensor, unit, manager, occupant } = office;
   await office.applySuggestion(await office.sendFeedback());

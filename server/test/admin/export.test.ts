@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { HOUR_MS, SECOND_MS } from '../../src/durations.js';
 import { createCsvStream } from '../../src/modules/export/csvStream.js';
-import { toTimeRange } from '../../src/modules/export/localTime.js';
+import { toTimeRange } from '../../src/localTime.js';
 import { createOffice } from '../support/factories.js';
 import { connectHub } from '../support/hubClient.js';
 import { startConsole } from './consoleClient.js';
@@ -26,7 +26,7 @@ async function startExport() {
 }
 
 describe('readings', () => {
-  test("cover whole days of the site's time zone", async () => {
+  it("cover whole days of the site's time zone", async () => {
     const { publishReadings, downloadRows } = await startExport();
     await publishReadings(
       { at: '2027-07-12T14:59:59Z', tempC: 20 },
@@ -41,7 +41,7 @@ describe('readings', () => {
     ]);
   });
 
-  test("have each hour's minimum, mean and maximum", async () => {
+  it("have each hour's minimum, mean and maximum", async () => {
     const { publishReadings, downloadRows } = await startExport();
     await publishReadings(
       { at: '2027-07-13T01:10:00Z', tempC: -2 },
@@ -59,7 +59,7 @@ describe('readings', () => {
     ]);
   });
 
-  test('appear exactly once across pages', async () => {
+  it('appear exactly once across pages', async () => {
     const { publishReadings, downloadRows } = await startExport();
     const times = Array.from({ length: 1000 }, (_, index) =>
       new Date(Date.parse('2027-07-13T00:00:00Z') + index * SECOND_MS).toISOString()
@@ -73,7 +73,7 @@ describe('readings', () => {
     expect(rows.map(row => row.utcTime)).toEqual(times);
   });
 
-  test('leave out other sites', async () => {
+  it('leave out other sites', async () => {
     const { server, downloadRows } = await startExport();
     const { hub, sensor } = createOffice(server);
     await (await connectHub(server, hub)).publishReadings(sensor, { tempC: 24 });
@@ -93,7 +93,7 @@ describe('the command log', () => {
     return office;
   }
 
-  test('has the sender, settings and result of each command', async () => {
+  it('has the sender, settings and result of each command', async () => {
     const { downloadRows } = await logCommand();
 
     expect(await downloadRows({ dataset: 'commands' })).toMatchObject([
@@ -101,7 +101,7 @@ describe('the command log', () => {
     ]);
   });
 
-  test('leaves out other days', async () => {
+  it('leaves out other days', async () => {
     const { downloadRows } = await logCommand();
 
     expect(await downloadRows({ dataset: 'commands', ...JULY_13 })).toEqual([]);
@@ -109,7 +109,7 @@ describe('the command log', () => {
 });
 
 describe('formulas', () => {
-  test('stay text in a name', async () => {
+  it('stay text in a name', async () => {
     const { browser, sitePath, space, publishReadings, downloadRows } = await startExport();
     await browser.submit(`${sitePath}/spaces/${space.id}/edit`, { name: '=1+1' });
     await publishReadings({ tempC: 24 });
@@ -117,7 +117,7 @@ describe('formulas', () => {
     expect(await downloadRows({ dataset: 'raw' })).toMatchObject([{ space: "'=1+1" }]);
   });
 
-  test.each(['+1', '-1+1', '@SUM(A1)', '\t=1', '=1+1\nE5'])('are escaped in %j', async value => {
+  it.each(['+1', '-1+1', '@SUM(A1)', '\t=1', '=1+1\nE5'])('are escaped in %j', async value => {
     const chunks = await createCsvStream(
       { headers: ['value'], pages: [[[0, value]]] },
       'UTC'
@@ -128,7 +128,7 @@ describe('formulas', () => {
 });
 
 describe('the date range', () => {
-  test('must not end before it starts', async () => {
+  it('must not end before it starts', async () => {
     const { submitExport } = await startExport();
 
     const page = await submitExport({ firstDate: '2027-07-14', lastDate: '2027-07-13' });
@@ -136,7 +136,7 @@ describe('the date range', () => {
     expect(page.getFieldError('lastDate')).toMatch(/cannot be before/);
   });
 
-  test('must not reach back to raw readings that have expired', async () => {
+  it('must not reach back to raw readings that have expired', async () => {
     const { submitExport } = await startExport();
 
     const page = await submitExport({ dataset: 'raw', firstDate: '2027-06-14' });
@@ -144,7 +144,7 @@ describe('the date range', () => {
     expect(page.getFieldError('firstDate')).toContain('go back to 2027-06-15');
   });
 
-  test('has 25 hours on the day that the clocks go back', () => {
+  it('has 25 hours on the day that the clocks go back', () => {
     const { startAt, endAt } = toTimeRange('2027-10-31', '2027-10-31', 'Europe/Berlin');
 
     expect(endAt - startAt).toBe(25 * HOUR_MS);

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createOffice, createSpace } from '../support/factories.js';
 import { connectSocket } from '../support/socketClient.js';
@@ -7,7 +7,7 @@ import { startConsole } from './consoleClient.js';
 const SITE = { name: 'Annex', timezone: 'Europe/Lisbon', latitude: '38.72', longitude: '-9.14' };
 
 describe('a rejected form', () => {
-  test.each([
+  it.each([
     ['name', '   ', 'This is required.'],
     ['name', 'x'.repeat(81), 'Use 80 characters or fewer.'],
     ['name', 'HEAD OFFICE', 'This is already in use.'],
@@ -24,7 +24,7 @@ describe('a rejected form', () => {
     expect(page.getFieldError(field)).toBe(expectedError);
   });
 
-  test('keeps what was typed', async () => {
+  it('keeps what was typed', async () => {
     const { browser, sitePath } = await startConsole();
     const values = { name: 'Winter "mild"', mode: 'heat', setpointC: '22.3', fan: 'low' };
 
@@ -36,7 +36,7 @@ describe('a rejected form', () => {
 });
 
 describe('spaces', () => {
-  test('rejects a name that its floor already has', async () => {
+  it('rejects a name that its floor already has', async () => {
     const { browser, sitePath } = await startConsole();
 
     const page = await browser.submit(`${sitePath}/spaces/new`, { name: ' studio', floor: '3f' });
@@ -44,7 +44,7 @@ describe('spaces', () => {
     expect(page.getFieldError('name')).toMatch(/already has a space/);
   });
 
-  test('accepts the same name on another floor', async () => {
+  it('accepts the same name on another floor', async () => {
     const { browser, sitePath } = await startConsole();
 
     const page = await browser.submit(`${sitePath}/spaces/new`, { name: 'Studio', floor: '4F' });
@@ -54,7 +54,7 @@ describe('spaces', () => {
 });
 
 describe('devices', () => {
-  test('rejects a second sensor in a space', async () => {
+  it('rejects a second sensor in a space', async () => {
     const { browser, sitePath, space } = await startConsole();
 
     const page = await browser.submit(`${sitePath}/sensors/new`, {
@@ -65,7 +65,7 @@ describe('devices', () => {
     expect(page.getFieldError('spaceId')).toBe('This space already has a sensor.');
   });
 
-  test('does not move a sensor to another space', async () => {
+  it('does not move a sensor to another space', async () => {
     const { server, browser, sitePath, site, sensor } = await startConsole();
     const spaceId = createSpace(server, site, { name: 'Lounge' }).id;
 
@@ -74,7 +74,7 @@ describe('devices', () => {
     expect(page.status).toBe(422);
   });
 
-  test("stores a unit's setpoint step", async () => {
+  it("stores a unit's setpoint step", async () => {
     const { server, browser, sitePath, unit, manager } = await startConsole();
 
     await browser.submit(`${sitePath}/units/${unit.id}/edit`, { setpointStepC: '1' });
@@ -85,7 +85,7 @@ describe('devices', () => {
 });
 
 describe("another site's records", () => {
-  test.each([
+  it.each([
     ['sensors', 'hubId', office => office.sensor.id, office => office.hub.id],
     ['controllers', 'spaceId', office => office.unit.controllerId, office => office.space.id],
     ['units', 'spaceId', office => office.unit.id, office => office.space.id],
@@ -100,7 +100,7 @@ describe("another site's records", () => {
     expect(page.getFieldError(field)).toBe('Choose one of the listed options.');
   });
 
-  test.each([
+  it.each([
     ['spaces', 'space'],
     ['hubs', 'hub'],
     ['sensors', 'sensor'],
@@ -114,7 +114,7 @@ describe("another site's records", () => {
   });
 });
 
-test('tells open apps about a new preset', async () => {
+it('tells open apps about a new preset', async () => {
   const { server, browser, sitePath, site, manager } = await startConsole();
   const app = await connectSocket(server, manager);
 
@@ -125,7 +125,7 @@ test('tells open apps about a new preset', async () => {
   expect(body).toMatchObject([{ name: 'Summer', mode: 'cool', setpointC: 24, fan: 'auto' }]);
 });
 
-test('shows a new site its setup checklist', async () => {
+it('shows a new site its setup checklist', async () => {
   const { browser } = await startConsole();
 
   const page = await browser.submit('/admin/sites/new', SITE);

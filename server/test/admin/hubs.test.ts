@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { parse } from 'yaml';
 
 import { createSite, createUser } from '../support/factories.js';
@@ -7,7 +7,7 @@ import { connectSocket } from '../support/socketClient.js';
 import { readHubCredentials, startConsole } from './consoleClient.js';
 
 describe('registering a hub', () => {
-  test('shows a secret that connects', async () => {
+  it('shows a secret that connects', async () => {
     const { server, browser, sitePath } = await startConsole();
 
     const page = await browser.submit(`${sitePath}/hubs/new`, { name: 'Annex hub' });
@@ -15,7 +15,7 @@ describe('registering a hub', () => {
     expect((await connectHub(server, readHubCredentials(page))).client.connected).toBe(true);
   });
 
-  test('does not show the secret a second time', async () => {
+  it('does not show the secret a second time', async () => {
     const { browser, sitePath } = await startConsole();
     const firstView = await browser.submit(`${sitePath}/hubs/new`, { name: 'Annex hub' });
 
@@ -24,7 +24,7 @@ describe('registering a hub', () => {
     expect(secondView.html).not.toContain(readHubCredentials(firstView).secret);
   });
 
-  test('tells the open apps of a site that had none', async () => {
+  it('tells the open apps of a site that had none', async () => {
     const { server, browser } = await startConsole();
     const site = createSite(server, { name: 'Annex' });
     const user = createUser(server, site);
@@ -38,7 +38,7 @@ describe('registering a hub', () => {
 });
 
 describe('replacing a secret', () => {
-  test('disconnects the hub and refuses the old secret', async () => {
+  it('disconnects the hub and refuses the old secret', async () => {
     const { server, browser, sitePath, hub } = await startConsole();
     const { client } = await connectHub(server, hub);
 
@@ -48,7 +48,7 @@ describe('replacing a secret', () => {
     await expect(connectHub(server, hub)).rejects.toThrow(/Bad username or password/);
   });
 
-  test('shows a new secret that connects', async () => {
+  it('shows a new secret that connects', async () => {
     const { server, browser, sitePath, hub } = await startConsole();
 
     const page = await browser.submit(`${sitePath}/hubs/${hub.id}/secret`);
@@ -58,7 +58,7 @@ describe('replacing a secret', () => {
 });
 
 describe("a hub's page", () => {
-  test("shows a sensor's topic and last message", async () => {
+  it("shows a sensor's topic and last message", async () => {
     const { server, browser, sitePath, hub, sensor } = await startConsole();
     await (await connectHub(server, hub)).publishReadings(sensor, { tempC: 21.5 });
 
@@ -70,7 +70,7 @@ describe("a hub's page", () => {
     expect(lastMessage).toContain('{"readings":[{"tempC":21.5}]}');
   });
 
-  test('shows a rejected payload with its cause', async () => {
+  it('shows a rejected payload with its cause', async () => {
     const { server, browser, sitePath, hub } = await startConsole();
     await (await connectHub(server, hub)).publishReadings({ id: 'typo' }, { tempC: 21.5 });
 
@@ -80,7 +80,7 @@ describe("a hub's page", () => {
     expect(message).toContain('"tempC":21.5');
   });
 
-  test("offers the bridge's file with the hub's ids", async () => {
+  it("offers the bridge's file with the hub's ids", async () => {
     const { browser, sitePath, hub, sensor, unit } = await startConsole();
 
     const response = await browser.agent.get(`${sitePath}/hubs/${hub.id}/bridge.yaml`).buffer();

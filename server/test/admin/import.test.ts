@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createSite, createSpace, createUser } from '../support/factories.js';
 import { connectSocket } from '../support/socketClient.js';
@@ -17,7 +17,7 @@ async function startImport(kind) {
 describe('importing spaces', () => {
   const text = 'Name\tFloor\nLounge\t1F\nArchive\tB1';
 
-  test('saves nothing at the preview', async () => {
+  it('saves nothing at the preview', async () => {
     const { preview, countRecords } = await startImport('spaces');
 
     const page = await preview({ text });
@@ -29,7 +29,7 @@ describe('importing spaces', () => {
     expect(await countRecords()).toBe(1);
   });
 
-  test("adds a file's rows once the preview is confirmed", async () => {
+  it("adds a file's rows once the preview is confirmed", async () => {
     const { preview } = await startImport('spaces');
 
     const page = await (await preview({ file: Buffer.from(text) })).submit();
@@ -37,7 +37,7 @@ describe('importing spaces', () => {
     expect(page.listRows().map(([name]) => name)).toEqual(['Archive', 'Lounge', 'Studio']);
   });
 
-  test('tells open apps once', async () => {
+  it('tells open apps once', async () => {
     const { server, manager, preview } = await startImport('spaces');
     const app = await connectSocket(server, manager);
 
@@ -47,7 +47,7 @@ describe('importing spaces', () => {
     expect(app.listPayloads('site')).toHaveLength(1);
   });
 
-  test('adds nothing twice when the confirmation is repeated', async () => {
+  it('adds nothing twice when the confirmation is repeated', async () => {
     const { preview, countRecords } = await startImport('spaces');
     const previewPage = await preview({ text });
     await previewPage.submit();
@@ -57,7 +57,7 @@ describe('importing spaces', () => {
     expect(await countRecords()).toBe(3);
   });
 
-  test('lists errors by row and keeps the pasted cells', async () => {
+  it('lists errors by row and keeps the pasted cells', async () => {
     const { preview } = await startImport('spaces');
     const invalidText = '\nName,Floor\nLounge,1F\nArchive,\nlounge,1f';
 
@@ -70,7 +70,7 @@ describe('importing spaces', () => {
     expect(page.getValues().text).toBe(invalidText);
   });
 
-  test('says how to save a file that has another encoding', async () => {
+  it('says how to save a file that has another encoding', async () => {
     const { preview } = await startImport('spaces');
 
     const page = await preview({ file: Buffer.from('Name,Floor\nCafé,1F', 'latin1') });
@@ -78,7 +78,7 @@ describe('importing spaces', () => {
     expect(page.getFieldError('file')).toContain('CSV UTF-8');
   });
 
-  test('refuses a file above 5 MB', async () => {
+  it('refuses a file above 5 MB', async () => {
     const { preview } = await startImport('spaces');
 
     expect((await preview({ file: Buffer.alloc(5 * 1024 * 1024 + 1, 'a') })).status).toBe(413);
@@ -88,7 +88,7 @@ describe('importing spaces', () => {
 describe('importing accounts', () => {
   const header = 'E-mail,Name,Role,Home space,Floor';
 
-  test('stores the role and home space', async () => {
+  it('stores the role and home space', async () => {
     const { server, space, preview } = await startImport('accounts');
 
     await (
@@ -102,7 +102,7 @@ describe('importing accounts', () => {
     });
   });
 
-  test('makes an account without a role an occupant', async () => {
+  it('makes an account without a role an occupant', async () => {
     const { server, preview } = await startImport('accounts');
 
     await (await preview({ text: 'Email,Name\nnew@example.com,Reception' })).submit();
@@ -110,7 +110,7 @@ describe('importing accounts', () => {
     expect(server.services.profiles.findUserByEmail('new@example.com').role).toBe('occupant');
   });
 
-  test('leaves an existing account as it is', async () => {
+  it('leaves an existing account as it is', async () => {
     const { server, manager, preview } = await startImport('accounts');
 
     await (
@@ -121,7 +121,7 @@ describe('importing accounts', () => {
     expect(body).toMatchObject({ displayName: 'Manager', role: 'manager' });
   });
 
-  test.each([
+  it.each([
     ['an invalid address', 'new@,Reception,,,', /Enter an e-mail address/],
     ['an unknown role', 'new@example.com,Reception,boss,,', /occupant or manager/],
     ['an unknown space', 'new@example.com,Reception,,Studio,9F', /no such space/],
@@ -137,7 +137,7 @@ describe('importing accounts', () => {
     expect(problem).toMatch(expectedProblem);
   });
 
-  test('adds no row when one became invalid after the preview', async () => {
+  it('adds no row when one became invalid after the preview', async () => {
     const { server, preview, countRecords } = await startImport('accounts');
     const previewPage = await preview({ text: `${header}\na@example.com,A\nb@example.com,B` });
     createUser(server, createSite(server), { email: 'b@example.com' });

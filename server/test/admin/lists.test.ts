@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { createOffice, createSpace } from '../support/factories.js';
 import { startConsole } from './consoleClient.js';
@@ -13,7 +13,7 @@ function createRooms(server, site, roomCount) {
   });
 }
 
-test('orders spaces from the lowest floor up', async () => {
+it('orders spaces from the lowest floor up', async () => {
   const { server, browser, sitePath, site } = await startConsole();
   for (const floor of ['10F', 'B1', '2F', '지하 2층']) createSpace(server, site, { floor });
 
@@ -22,7 +22,7 @@ test('orders spaces from the lowest floor up', async () => {
   expect(page.listRows().map(([, floor]) => floor)).toEqual(['지하 2층', 'B1', '2F', '3F', '10F']);
 });
 
-test('keeps the search on the next page', async () => {
+it('keeps the search on the next page', async () => {
   const { server, browser, sitePath, site } = await startConsole();
   createRooms(server, site, 52);
 
@@ -31,20 +31,20 @@ test('keeps the search on the next page', async () => {
   expect(listNames(page)).toEqual(['Room 150', 'Room 151']);
 });
 
-test('shows the last page for a page number past the end', async () => {
+it('shows the last page for a page number past the end', async () => {
   const { browser, sitePath } = await startConsole();
 
   expect(listNames(await browser.openPage(`${sitePath}/spaces?page=7`))).toEqual(['Studio']);
 });
 
-test('searches for % as a character', async () => {
+it('searches for % as a character', async () => {
   const { server, browser, sitePath, site } = await startConsole();
   createSpace(server, site, { name: '100% quiet' });
 
   expect(listNames(await browser.openPage(`${sitePath}/spaces?q=%25`))).toEqual(['100% quiet']);
 });
 
-test("lists only the site's own accounts under a site", async () => {
+it("lists only the site's own accounts under a site", async () => {
   const { server, browser, sitePath } = await startConsole();
   createOffice(server);
 
@@ -64,7 +64,7 @@ async function logCommands(commandCount) {
   return office;
 }
 
-test("shows who sent a command, in the site's time zone", async () => {
+it("shows who sent a command, in the site's time zone", async () => {
   const { browser, sitePath } = await logCommands(1);
 
   expect((await browser.openPage(`${sitePath}/commands?q=studio`)).listRows()).toEqual([
@@ -78,7 +78,7 @@ test("shows who sent a command, in the site's time zone", async () => {
   ]);
 });
 
-test('pages the command log back to its oldest entry', async () => {
+it('pages the command log back to its oldest entry', async () => {
   const { browser, sitePath } = await logCommands(51);
 
   const page = await (await browser.openPage(`${sitePath}/commands`)).followLink('Older');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { decodeUpload, parseTable, TableError } from '../../src/modules/import/parseTable.js';
 
@@ -13,7 +13,7 @@ const readCells = text =>
   parseTable(decodeUpload(Buffer.from(text)), COLUMNS).rows.map(row => row.cells);
 const createRows = rowCount => `name,floor\n${'Room,1F\n'.repeat(rowCount)}`;
 
-test.each([
+it.each([
   ['commas', 'name,floor\n"Lounge, east",B1\n회의실,3F\n'],
   ['semicolons', 'name;floor\nLounge, east;B1\n회의실;3F'],
   ['tabs', 'name\tfloor\nLounge, east\tB1\n회의실\t3F'],
@@ -31,13 +31,13 @@ test.each([
   ]);
 });
 
-test('numbers rows as a spreadsheet does', () => {
+it('numbers rows as a spreadsheet does', () => {
   const { rows } = parseTable('Spaces\nname,floor\n"Two\nlines",1F\n\nLounge,2F', COLUMNS);
 
   expect(rows.map(row => row.rowNumber)).toEqual([3, 5]);
 });
 
-test.each([
+it.each([
   ['no_header', undefined, 'Lounge,B1'],
   ['no_rows', undefined, 'name,floor\n,\n'],
   ['repeated_column', 1, 'name,floor,Space name\nLounge,B1,Studio'],
@@ -47,22 +47,22 @@ test.each([
   expect(() => readCells(text)).toThrow(new TableError(code, rowNumber));
 });
 
-test('accepts 10,000 rows', () => {
+it('accepts 10,000 rows', () => {
   expect(readCells(createRows(10_000))).toHaveLength(10_000);
 });
 
-test('refuses 10,001 rows', () => {
+it('refuses 10,001 rows', () => {
   expect(() => readCells(createRows(10_001))).toThrow(new TableError('too_many_rows'));
 });
 
-test.each([
+it.each([
   ['Latin-1', Buffer.from('name,floor\nCafé,1F', 'latin1')],
   ['UTF-16', Buffer.from('name,floor\nLounge,1F', 'utf16le')],
 ])('refuses a file in %s', (_encoding, content) => {
   expect(() => decodeUpload(content)).toThrow(new TableError('encoding'));
 });
 
-test('reads back any cells that were written with any delimiter', () => {
+it('reads back any cells that were written with any delimiter', () => {
   const cell = fc.stringMatching(/^[a-c가,;"']{1,8}$/);
   const rows = fc.array(fc.record({ name: cell, floor: cell }), { minLength: 1 });
 

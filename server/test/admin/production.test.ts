@@ -1,5 +1,5 @@
 import request from 'supertest';
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { startSmtpSink } from '../../dev/smtpSink.js';
 import { connectHub } from '../support/hubClient.js';
@@ -44,7 +44,7 @@ async function registerOffice(browser) {
   return { sitePath, hub, sensorId, managerId };
 }
 
-test('takes an empty directory to a working office, and refuses a deleted account', async () => {
+it('takes an empty directory to a working office, and refuses a deleted account', async () => {
   const sink = await startSmtpSink();
   onTestFinished(sink.stop);
   const variables = { ...createVariables(), SMTP_URL: sink.url };
@@ -78,7 +78,7 @@ test('takes an empty directory to a working office, and refuses a deleted accoun
   expect(server.getLog()).not.toContain(token);
 });
 
-test('serves every asset that a page links to', async () => {
+it('serves every asset that a page links to', async () => {
   const server = await build.startServer(createVariables());
   const { document } = await createBrowser(server.url).openPage('/admin');
 
@@ -89,7 +89,7 @@ test('serves every asset that a page links to', async () => {
 });
 
 describe('the command line', () => {
-  test('no longer lists a removed administrator', async () => {
+  it('no longer lists a removed administrator', async () => {
     const variables = createVariables();
     await build.runCli(variables, 'create-admin', 'first@example.com');
     await build.runCli(variables, 'create-admin', 'second@example.com');
@@ -99,14 +99,14 @@ describe('the command line', () => {
     expect((await build.runCli(variables, 'list-admins')).stdout).toBe('second@example.com\n');
   });
 
-  test('exits with the cause when the address is invalid', async () => {
+  it('exits with the cause when the address is invalid', async () => {
     await expect(build.runCli(createVariables(), 'create-admin', 'root')).rejects.toMatchObject({
       code: 1,
       stderr: 'email must be an e-mail address, received "root"\n',
     });
   });
 
-  test('writes a backup that serves as a data directory', async () => {
+  it('writes a backup that serves as a data directory', async () => {
     const variables = createVariables();
     const backupVariables = createVariables();
     await build.runCli(variables, 'create-admin', ADMINISTRATOR_EMAIL);

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   createHub,
@@ -23,20 +23,20 @@ async function openSignInPage(serverOptions, headers) {
 }
 
 describe('transport', () => {
-  test('refuses a remote client on plain HTTP, and sets no cookie', async () => {
+  it('refuses a remote client on plain HTTP, and sets no cookie', async () => {
     const page = await openSignInPage(BEHIND_PROXY, REMOTE_CLIENT);
 
     expect(page).toMatchObject({ status: 403, title: 'HTTPS is required' });
     expect(page.headers['set-cookie']).toBeUndefined();
   });
 
-  test('does not believe a proxy that is not trusted', async () => {
+  it('does not believe a proxy that is not trusted', async () => {
     const page = await openSignInPage({}, { ...REMOTE_CLIENT, 'x-forwarded-proto': 'https' });
 
     expect(page.status).toBe(403);
   });
 
-  test('sets a Secure, HttpOnly, SameSite cookie on HTTPS', async () => {
+  it('sets a Secure, HttpOnly, SameSite cookie on HTTPS', async () => {
     const page = await openSignInPage(BEHIND_PROXY, {
       ...REMOTE_CLIENT,
       'x-forwarded-proto': 'https',
@@ -45,7 +45,7 @@ describe('transport', () => {
     expect(page.headers['set-cookie'][0]).toMatch(/; HttpOnly; Secure; SameSite=Lax$/);
   });
 
-  test('allows content from its own origin only, and nothing inline', async () => {
+  it('allows content from its own origin only, and nothing inline', async () => {
     const { headers } = await openSignInPage();
 
     const sources = headers['content-security-policy']
@@ -56,7 +56,7 @@ describe('transport', () => {
 });
 
 describe('forged forms', () => {
-  test('changes nothing without the CSRF token', async () => {
+  it('changes nothing without the CSRF token', async () => {
     const { server, browser, sitePath, manager } = await startConsole();
 
     const page = await browser.submit(`${sitePath}/accounts/${manager.id}/delete`, {
@@ -67,7 +67,7 @@ describe('forged forms', () => {
     await server.createClient(manager).get('/me').expect(200);
   });
 
-  test("refuses another visitor's CSRF token", async () => {
+  it("refuses another visitor's CSRF token", async () => {
     const { server, browser, sitePath } = await startConsole();
     const { csrfToken } = (await createBrowser(server.url).openPage('/admin/sign-in')).getValues();
 
@@ -76,7 +76,7 @@ describe('forged forms', () => {
     expect(page.status).toBe(403);
   });
 
-  test('refuses an upload without the CSRF token', async () => {
+  it('refuses an upload without the CSRF token', async () => {
     const { browser, sitePath } = await startConsole();
     const file = Buffer.from('name,floor\nLounge,1F');
 
@@ -85,7 +85,7 @@ describe('forged forms', () => {
     expect(page.status).toBe(403);
   });
 
-  test('answers a malformed multipart body with 400', async () => {
+  it('answers a malformed multipart body with 400', async () => {
     const { browser, sitePath } = await startConsole();
 
     const response = await browser.agent
@@ -97,7 +97,7 @@ describe('forged forms', () => {
   });
 });
 
-test('shows markup in names as text on every page of a site, with no broken link', async () => {
+it('shows markup in names as text on every page of a site, with no broken link', async () => {
   const { server, browser } = await startConsole();
   const name = MARKUP;
   const site = createSite(server, { name });

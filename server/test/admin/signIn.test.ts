@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { HOUR_MS } from '../../src/durations.js';
 import { createAdministratorService } from '../../src/modules/administrators/administratorService.js';
@@ -16,13 +16,13 @@ async function openSignIn(serverOptions) {
 }
 
 describe('signing in', () => {
-  test('sends a visitor to the sign-in page', async () => {
+  it('sends a visitor to the sign-in page', async () => {
     const { browser } = await openSignIn();
 
     expect((await browser.openPage('/admin/sites')).path).toBe('/admin/sign-in');
   });
 
-  test('opens the site list after the mailed code is entered', async () => {
+  it('opens the site list after the mailed code is entered', async () => {
     const { server, requestCode } = await openSignIn();
     const codePage = await requestCode(' Administrator@Example.com ');
 
@@ -31,7 +31,7 @@ describe('signing in', () => {
     expect(page.title).toBe('Sites');
   });
 
-  test('shows a wrong code as an error of its field', async () => {
+  it('shows a wrong code as an error of its field', async () => {
     const { server, requestCode } = await openSignIn();
     const codePage = await requestCode();
     const wrongCode = readCode(server.sentMail[0]) === '000000' ? '000001' : '000000';
@@ -41,7 +41,7 @@ describe('signing in', () => {
     expect(page.getFieldError('code')).toMatch(/wrong or has expired/);
   });
 
-  test("gives a manager's address the usual page and no mail", async () => {
+  it("gives a manager's address the usual page and no mail", async () => {
     const { server, requestCode } = await openSignIn();
 
     const page = await requestCode(createOffice(server).manager.email);
@@ -50,7 +50,7 @@ describe('signing in', () => {
     expect(server.sentMail).toEqual([]);
   });
 
-  test('refuses the code of an administrator who was removed meanwhile', async () => {
+  it('refuses the code of an administrator who was removed meanwhile', async () => {
     const { server, administrators, requestCode } = await openSignIn();
     const codePage = await requestCode();
     administrators.removeAdministrator(ADMINISTRATOR_EMAIL);
@@ -60,14 +60,14 @@ describe('signing in', () => {
     expect(page.status).toBe(422);
   });
 
-  test('says so when the mail server refuses the code', async () => {
+  it('says so when the mail server refuses the code', async () => {
     const mailer = { sendMail: () => Promise.reject(new Error('connection refused')) };
     const { requestCode } = await openSignIn({ mailer });
 
     expect(await requestCode()).toMatchObject({ status: 503, title: 'The code could not be sent' });
   });
 
-  test("does not turn a visitor's cookie into a session", async () => {
+  it("does not turn a visitor's cookie into a session", async () => {
     const { server, browser, requestCode } = await openSignIn();
     const [visitorCookie] = (await browser.openPage('/admin/sign-in')).headers['set-cookie'];
     await (await requestCode()).submit({ code: readCode(server.sentMail[0]) });
@@ -81,7 +81,7 @@ describe('signing in', () => {
 });
 
 describe('a session', () => {
-  test('ends on signing out', async () => {
+  it('ends on signing out', async () => {
     const { browser } = await startConsole();
 
     await (await browser.openPage('/admin/sites')).pressButton('Sign out');
@@ -89,7 +89,7 @@ describe('a session', () => {
     expect((await browser.openPage('/admin/sites')).path).toBe('/admin/sign-in');
   });
 
-  test('ends after 12 hours', async () => {
+  it('ends after 12 hours', async () => {
     const { server, browser } = await startConsole();
 
     server.clock.jumpBy(12 * HOUR_MS);
@@ -97,7 +97,7 @@ describe('a session', () => {
     expect((await browser.openPage('/admin/sites')).path).toBe('/admin/sign-in');
   });
 
-  test('ends when its administrator is removed', async () => {
+  it('ends when its administrator is removed', async () => {
     const { server, browser } = await startConsole();
 
     createAdministratorService(server.db).removeAdministrator(ADMINISTRATOR_EMAIL);
@@ -107,14 +107,14 @@ describe('a session', () => {
 });
 
 describe('the language', () => {
-  test("follows the browser's preference", async () => {
+  it("follows the browser's preference", async () => {
     const server = await startTestServer();
     const browser = createBrowser(server.url, { 'accept-language': 'ko-KR,ko;q=0.9,en;q=0.8' });
 
     expect((await browser.openPage('/admin/sign-in')).title).toBe('로그인');
   });
 
-  test('stays as chosen on later pages', async () => {
+  it('stays as chosen on later pages', async () => {
     const { browser } = await openSignIn();
 
     await (await browser.openPage('/admin/sign-in')).followLink('한국어');

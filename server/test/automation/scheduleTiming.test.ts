@@ -3,10 +3,8 @@ import { describe, expect, it } from 'vitest';
 
 import { sites } from '../../src/db/schema/sites.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/durations.js';
-import {
-  formatLocalDate,
-  generateOccurrences,
-} from '../../src/modules/automation/schedules/occurrences.js';
+import { formatLocalDate } from '../../src/localTime.js';
+import { generateOccurrences } from '../../src/modules/automation/schedules/occurrences.js';
 import { formatTimestamp } from '../../src/validation.js';
 import { createFakeClock } from '../support/fakeClock.js';
 import { connectHub } from '../support/hubClient.js';

@@ -1,4 +1,4 @@
-import { formatLocalTime } from '../../modules/export/localTime.js';
+import { formatLocalTime } from '../../localTime.js';
 import { formatTimestamp } from '../../validation.js';
 import { requireSite } from '../http/pageState.js';
 import { usePage } from './pageContext.js';

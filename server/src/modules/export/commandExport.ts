@@ -2,9 +2,9 @@ import { and, between, eq, gte, lt, max } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.js';
 import { commands } from '../../db/schema/commands.js';
+import type { TimeRange } from '../../localTime.js';
 import { type NamedCommand, selectNamedCommands } from './commandHistory.js';
 import { type Cell, EXPORT_PAGE_SIZE, type ExportTable, type TimedRow } from './csvStream.js';
-import type { TimeRange } from './localTime.js';
 
 const COLUMNS: Record<string, (row: NamedCommand) => Cell> = {
   floor: ({ space }) => space.floor,

@@ -3,8 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import Papa from 'papaparse';
 
+import { formatLocalTime } from '../../localTime.js';
 import { formatTimestamp } from '../../validation.js';
-import { formatLocalTime } from './localTime.js';
 
 /** Small enough that reading and formatting one page holds the event loop for milliseconds. */
 export const EXPORT_PAGE_SIZE = 500;

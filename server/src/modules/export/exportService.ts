@@ -3,12 +3,12 @@ import { z } from 'zod';
 import type { Context } from '../../context.js';
 import { DAY_MS } from '../../durations.js';
 import { parseFields } from '../../fieldErrors.js';
+import { formatLocalDate, toTimeRange } from '../../localTime.js';
 import { getRetentionStart } from '../readings/retention.js';
 import { rejectField } from '../registration/constraints.js';
 import type { Site } from '../sites/schemas.js';
 import { createCommandTable } from './commandExport.js';
 import { createCsvStream } from './csvStream.js';
-import { formatLocalTime, toTimeRange } from './localTime.js';
 import { createReadingTable } from './readingExport.js';
 
 export const DATASETS = ['hourly', 'raw', 'commands'] as const;
@@ -22,18 +22,16 @@ const exportFormSchema = z.object({
 export function createExportService(context: Context) {
   const { db, clock } = context;
 
-  const formatDate = ({ timezone }: Site, epochMs: number) =>
-    formatLocalTime(epochMs, timezone).slice(0, 'yyyy-mm-dd'.length);
-
   /** The first day whose raw readings are all still kept. */
-  const getFirstRawDate = (site: Site) => formatDate(site, getRetentionStart(context) + DAY_MS);
+  const getFirstRawDate = (site: Site) =>
+    formatLocalDate(getRetentionStart(context) + DAY_MS, site.timezone);
 
   return {
     getFirstRawDate,
 
     getDefaultDates: (site: Site) => ({
-      firstDate: formatDate(site, clock.now() - 6 * DAY_MS),
-      lastDate: formatDate(site, clock.now()),
+      firstDate: formatLocalDate(clock.now() - 6 * DAY_MS, site.timezone),
+      lastDate: formatLocalDate(clock.now(), site.timezone),
     }),
 
     /** Both dates are inclusive, in the site's time zone. Throws `InvalidFieldsError`. */

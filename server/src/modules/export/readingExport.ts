@@ -3,11 +3,11 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection.js';
 import { devices } from '../../db/schema/devices.js';
 import { spaces } from '../../db/schema/sites.js';
+import type { TimeRange } from '../../localTime.js';
 import { METRICS } from '../readings/schemas.js';
 import { isDeviceOfSite } from '../registration/constraints.js';
 import { SPACE_ORDER } from '../registration/spaceOrder.js';
 import { EXPORT_PAGE_SIZE, type ExportTable, type TimedRow } from './csvStream.js';
-import type { TimeRange } from './localTime.js';
 
 const SOURCES = {
   raw: {

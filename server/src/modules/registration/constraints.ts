@@ -30,8 +30,8 @@ export function requireUniqueName(
   { id, name }: { id: string; name: string },
   scope?: SQL
 ): void {
-  const isNamesake = and(scope, equalsIgnoringCase(table.name, name), ne(table.id, id));
-  if (hasRow(db, table, isNamesake)) rejectField('name', 'duplicate');
+  const hasSameName = and(scope, equalsIgnoringCase(table.name, name), ne(table.id, id));
+  if (hasRow(db, table, hasSameName)) rejectField('name', 'duplicate');
 }
 
 export function requireSiteSpace(db: Database, siteId: string, field: string, id: string): void {

@@ -3,10 +3,11 @@ import { and, eq, gte } from 'drizzle-orm';
 import type { Context } from '../../../context.js';
 import { type HolidayRow, holidays } from '../../../db/schema/automation.js';
 import { InvalidFieldsError } from '../../../fieldErrors.js';
+import { formatLocalDate } from '../../../localTime.js';
 import { requireRecord } from '../../../problem.js';
 import { generateId } from '../../../secrets.js';
 import type { Site } from '../../sites/schemas.js';
-import { formatLocalDate, type ZonedSchedule } from './occurrences.js';
+import type { ZonedSchedule } from './occurrences.js';
 
 type ZonedSite = Pick<Site, 'id' | 'timezone'>;
 

@@ -21,8 +21,3 @@ export function* generateOccurrences(
     yield next.getTime();
   }
 }
-
-/** Returns `YYYY-MM-DD`, which is the Swedish date format. */
-export function formatLocalDate(at: number, timezone: string): string {
-  return new Date(at).toLocaleDateString('sv-SE', { timeZone: timezone });
-}

@@ -24,6 +24,11 @@ export function formatLocalTime(epochMs: number, timeZone: string): string {
   return format.format(epochMs);
 }
 
+/** Returns a date such as "2027-07-14". */
+export function formatLocalDate(epochMs: number, timeZone: string): string {
+  return formatLocalTime(epochMs, timeZone).slice(0, 'yyyy-mm-dd'.length);
+}
+
 function getStartOfDay(isoDate: string, dayOffset: number, timeZone: string): number {
   const date = new Date(isoDate);
   const day = date.getUTCDate() + dayOffset;

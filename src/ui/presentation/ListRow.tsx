@@ -11,6 +11,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleColor?: ForegroundColor;
+  /** Shown at the end of the title's line. */
+  timestamp?: string;
   subtitle?: string;
   subtitleColor?: ForegroundColor;
   leading?: ReactNode;
@@ -24,6 +26,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   titleColor,
+  timestamp,
   subtitle,
   subtitleColor = 'muted',
   leading,
@@ -40,9 +43,16 @@ export function ListRow({
       <Container {...touchableProps} style={[styles.content, style]}>
         {leading}
         <View style={styles.text}>
-          <AppText variant="label" color={titleColor}>
-            {title}
-          </AppText>
+          <View style={styles.titleLine}>
+            <AppText variant="label" color={titleColor} style={styles.text}>
+              {title}
+            </AppText>
+            {timestamp && (
+              <AppText variant="caption" color="muted">
+                {timestamp}
+              </AppText>
+            )}
+          </View>
           {subtitle ? (
             <AppText variant="secondary" color={subtitleColor}>
               {subtitle}
@@ -69,6 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '50%' },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.card },
 });

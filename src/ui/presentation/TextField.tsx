@@ -4,9 +4,9 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, sizes, spacing } from '~common/theme/tokens';
 import { fontFamilies } from '~common/theme/typography';
 import { useAppTheme } from '~common/theme/useAppTheme';
-import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -28,7 +28,6 @@ export function TextField({
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.border;
-  useAnnouncement(error);
 
   return (
     <View style={styles.container}>
@@ -67,11 +66,7 @@ export function TextField({
           </AppText>
         )}
       </View>
-      {error && (
-        <AppText role="alert" variant="secondary" color="poor">
-          {error}
-        </AppText>
-      )}
+      {error && <FieldError message={error} />}
     </View>
   );
 }

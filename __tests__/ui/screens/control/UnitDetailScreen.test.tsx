@@ -99,7 +99,7 @@ describe('recent changes', () => {
     const payload = createSettings({ setpointC: 21 });
     await renderLog([createCommandLog({ source: 'external', payload })]);
     expect(screen.getByText('24 → 21 °C')).toBeOnTheScreen();
-    expect(screen.getByText(/^Wall remote · \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByRole('listitem')).toHaveTextContent(/\d\d:\d\dWall remote/);
   });
 
   it.each([

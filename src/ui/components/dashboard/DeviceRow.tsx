@@ -42,7 +42,7 @@ export const DeviceRow = memo(function DeviceRow({ deviceId }: { deviceId: strin
         title={device.name}
         subtitle={`${location}\n${lastSeen}`}
         trailing={device.faultCode && <Pill icon="wrench" tone={tone} label={device.faultCode} />}
-        showChevron={space !== undefined}
+        showChevron={space !== undefined && !device.faultCode}
         onPress={space && (() => navigation.navigate('SpaceDetail', { spaceId: space.id }))}
       />
     </Card>

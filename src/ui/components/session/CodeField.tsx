@@ -4,9 +4,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { radius, spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { CODE_LENGTH } from '~features/Session/signInSchemas';
-import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 import { Row } from '~ui/layouts/Row';
 import { AppText } from '~ui/presentation/AppText';
+import { FieldError } from '~ui/presentation/FieldError';
 
 // Six cells share 288 points on the narrowest screen.
 const MAX_FONT_SCALE = 1.5;
@@ -22,7 +22,6 @@ interface CodeFieldProps {
 export function CodeField({ label, value, error, onChangeText }: CodeFieldProps) {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(error);
 
   function getBorderColor(index: number) {
     if (isFocused && index === value.length) return colors.primary;
@@ -64,11 +63,7 @@ export function CodeField({ label, value, error, onChangeText }: CodeFieldProps)
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error && (
-        <AppText role="alert" variant="secondary" color="poor">
-          {error}
-        </AppText>
-      )}
+      {error && <FieldError message={error} />}
     </View>
   );
 }

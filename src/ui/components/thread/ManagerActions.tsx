@@ -7,6 +7,7 @@ import type { Feedback } from '~common/api/types';
 import { selectIsOffline } from '~features/Connectivity/connectivitySlice';
 import { type Decision, decisionMade } from '~features/Feedback/conversationsSlice';
 import { selectConversation } from '~features/Feedback/feedbackSelectors';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { Row } from '~ui/layouts/Row';
 import { AppText } from '~ui/presentation/AppText';
@@ -27,6 +28,7 @@ export function ManagerActions({ thread: { id: feedbackId, suggestion } }: { thr
   // The confirmation cannot arrive while offline, so a spinner would never end.
   const isAwaitingUnit = suggestion?.isApplying === true && !isOffline;
   const activeDecision = isAwaitingUnit ? 'apply' : pendingDecision;
+  useAnnouncement(isAwaitingUnit ? t('feedback.suggestion.applying') : undefined);
 
   const getButtonProps = (decision: Decision) => ({
     loading: activeDecision === decision,
@@ -60,7 +62,7 @@ export function ManagerActions({ thread: { id: feedbackId, suggestion } }: { thr
           />
         </Row>
         {(isAwaitingUnit || isOffline) && (
-          <AppText aria-live="polite" variant="secondary" color="muted" centered>
+          <AppText variant="secondary" color="muted" centered>
             {t(isOffline ? 'feedback.suggestion.offline' : 'feedback.suggestion.applying')}
           </AppText>
         )}

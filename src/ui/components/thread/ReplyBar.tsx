@@ -10,7 +10,7 @@ import { selectIsOffline } from '~features/Connectivity/connectivitySlice';
 import { replyEdited, replySubmitted } from '~features/Feedback/conversationsSlice';
 import { countCharacters, MAX_REPLY_LENGTH } from '~features/Feedback/feedbackSchemas';
 import { selectConversation } from '~features/Feedback/feedbackSelectors';
-import { FieldError } from '~ui/components/feedback/FieldError';
+import { FieldError } from '~ui/presentation/FieldError';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { AppText } from '~ui/presentation/AppText';
 import { IconButton } from '~ui/presentation/IconButton';

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Feedback } from '~common/api/types';
 import { spacing } from '~common/theme/tokens';
+import { useAnnouncement } from '~ui/hooks/useAnnouncement';
 import { useTimestampFormat } from '~ui/hooks/useTimestampFormat';
 import { AppText } from '~ui/presentation/AppText';
 
@@ -15,10 +16,10 @@ export function ThreadStatusLine({ thread }: { thread: Feedback }) {
     state === 'resolved' || state === 'dismissed'
       ? t(`feedback.thread.closedAt.${state}`, { time: formatTimestamp(resolvedAt ?? updatedAt) })
       : t('feedback.thread.sentNote');
+  useAnnouncement(text);
 
   return (
     <AppText
-      aria-live="polite"
       variant="secondary"
       color={state === 'resolved' ? 'good' : 'muted'}
       centered

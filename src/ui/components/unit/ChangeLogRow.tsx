@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CommandLog } from '~common/api/types';
-import { joinDetails } from '~common/format/joinDetails';
 import { formatLogChange, formatLogSource } from '~features/Commands/changeLogText';
 import { formatProblem } from '~features/Commands/outcomeText';
 import { getCommandOutcome, getOutcomeCategory } from '~features/Commands/outcomes';
@@ -29,7 +28,7 @@ export function ChangeLogRow({ entry }: { entry: CommandLog }) {
   const outcome = getCommandOutcome(entry);
   const category = getOutcomeCategory(outcome);
 
-  const lines = [joinDetails(formatLogSource(t, entry, userId), formatTimestamp(entry.at))];
+  const lines = [formatLogSource(t, entry, userId)];
   if (category === 'failed' || category === 'skipped') lines.push(formatProblem(t, outcome));
 
   return (
@@ -38,6 +37,7 @@ export function ChangeLogRow({ entry }: { entry: CommandLog }) {
       role="listitem"
       leading={<IconCircle {...SOURCE_APPEARANCES[entry.source]} />}
       title={formatLogChange(t, entry)}
+      timestamp={formatTimestamp(entry.at)}
       subtitle={lines.join('\n')}
       trailing={
         category !== 'ok' && (

@@ -48,7 +48,7 @@ export function DeviceListScreen({ navigation, route }: ScreenProps<'DeviceList'
             title={t(`monitoring.devices.${filter}.emptyTitle`)}
             message={t(`monitoring.devices.${filter}.emptyMessage`)}
             action={{
-              label: t('common.actions.done'),
+              label: t('common.actions.goBack'),
               variant: 'tonal',
               onPress: navigation.goBack,
             }}

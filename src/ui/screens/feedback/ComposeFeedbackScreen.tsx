@@ -12,7 +12,7 @@ import { KindPicker } from '~ui/components/compose/KindPicker';
 import { SendFooter } from '~ui/components/compose/SendFooter';
 import { SpaceField } from '~ui/components/compose/SpaceField';
 import { useDraftForm } from '~ui/components/compose/useDraftForm';
-import { FieldError } from '~ui/components/feedback/FieldError';
+import { FieldError } from '~ui/presentation/FieldError';
 import { useAppSelector } from '~ui/hooks/useAppSelector';
 import { DetailScreen } from '~ui/layouts/DetailScreen';
 import { scrollContentProps } from '~ui/layouts/scrollContentProps';

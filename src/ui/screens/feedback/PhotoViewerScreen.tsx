@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import type { ScreenProps } from '~common/navigation/screenProps';
 import { shareRequested } from '~features/Feedback/conversationsSlice';
 import { selectConversation, selectThreadById } from '~features/Feedback/feedbackSelectors';
-import { FieldError } from '~ui/components/feedback/FieldError';
+import { FieldError } from '~ui/presentation/FieldError';
 import { RemotePhoto } from '~ui/components/thread/RemotePhoto';
 import { ZoomableView } from '~ui/components/thread/ZoomableView';
 import { useAppSelector } from '~ui/hooks/useAppSelector';

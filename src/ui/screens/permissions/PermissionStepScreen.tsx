@@ -36,7 +36,7 @@ export function PermissionStepScreen({ permission }: { permission: Permission })
         <View style={styles.content}>
           <Illustration {...PERMISSION_APPEARANCES[permission]} size={200} />
           <View style={styles.text}>
-            <AppText role="heading" aria-live="polite" variant="title" centered>
+            <AppText role="heading" variant="title" centered>
               {title}
             </AppText>
             <AppText color="muted" centered>

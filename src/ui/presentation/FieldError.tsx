@@ -1,10 +1,11 @@
 import { useAnnouncement } from '~ui/hooks/useAnnouncement';
-import { AppText } from '~ui/presentation/AppText';
+
+import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);
   return (
-    <AppText role="alert" aria-live="polite" variant="secondary" color="poor">
+    <AppText role="alert" variant="secondary" color="poor">
       {message}
     </AppText>
   );

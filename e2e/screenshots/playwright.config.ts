@@ -9,6 +9,8 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testIgnore: [],
+  // A worker often waits for a command's timeout or a server's start.
+  workers: '75%',
   use: {
     ...baseConfig.use,
     deviceScaleFactor: 2,

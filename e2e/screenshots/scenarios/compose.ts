@@ -8,6 +8,7 @@ import {
   openTab,
   pressButton,
   pressRow,
+  selectOption,
   signInAs,
   waitForText,
   waitForThread,
@@ -27,6 +28,11 @@ const fillDraft = [
 ];
 const sendPhoto = [...fillDraft, pressSend, waitForThread];
 const openSpacePicker = [...openBlankCompose, pressRow('feedback.compose.chooseSpace')];
+const reportBoardRoom = (kind: string) => [
+  ...openSpacePicker,
+  selectOption(/^Board room/),
+  selectOption(`common.feedbackKinds.${kind}`),
+];
 
 export const COMPOSE_SCENARIOS: Scenarios = {
   compose: { email, variants: MAIN_VARIANTS, steps: [openCompose] },
@@ -86,6 +92,21 @@ export const COMPOSE_SCENARIOS: Scenarios = {
       signInAs(TEST_LOGINS.demoManager),
       openTab('FeedbackList'),
       pressRow(/The afternoon sun/),
+      waitForThread,
+    ],
+  },
+  'thread-opposite-feedback': {
+    variants: ['dark', 'narrow'],
+    mutatesServer: true,
+    steps: [...reportBoardRoom('cold'), pressSend, waitForThread],
+  },
+  'thread-stuffy-file': {
+    mutatesServer: true,
+    steps: [
+      ...reportBoardRoom('stuffy'),
+      pressButton('feedback.attachment.sources.file'),
+      waitForText(/\.csv$/),
+      pressSend,
       waitForThread,
     ],
   },

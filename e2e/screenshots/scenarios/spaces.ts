@@ -83,11 +83,7 @@ export const SPACE_SCENARIOS: Scenarios = {
   },
   'space-auto-mode-failed': {
     interceptors: [failResponse('PUT /spaces/.+/auto-mode')],
-    steps: [
-      ...openEngineering,
-      toggleSwitch('automation.title'),
-      scrollToText('automation.switch.failed'),
-    ],
+    steps: [...openEngineering, toggleSwitch('automation.title'), scrollToText(/^Not changed/)],
   },
   'space-auto-mode-paused': {
     mutatesServer: true,

@@ -32,11 +32,16 @@ function getBottomPadding() {
   return keyboardStyle.paddingBottom + getContentStyle().paddingBottom;
 }
 
-async function reportScreenHeight(height) {
-  const event = { persist: () => undefined, nativeEvent: { layout: { ...FRAME, height } } };
+const createLayoutEvent = layout => ({
+  persist: () => undefined,
+  nativeEvent: { layout: { ...FRAME, ...layout } },
+});
+
+async function reportLayout({ bannerHeight, tabBarHeight = 0 }) {
+  const height = FRAME.height - bannerHeight - tabBarHeight;
   await act(async () => {
-    fireEvent(getKeyboardView().parent, 'layout', event);
-    fireEvent(getKeyboardView().children[0], 'layout', event);
+    fireEvent(getKeyboardView().parent, 'layout', createLayoutEvent({ y: bannerHeight }));
+    fireEvent(getKeyboardView().children[0], 'layout', createLayoutEvent({ height }));
   });
 }
 
@@ -67,13 +72,23 @@ it('leaves the top inset to the Offline banner', async () => {
 });
 
 it.each([
-  ['fills the window', FRAME.height],
-  ['starts below the Offline banner', FRAME.height - 90],
-])('ends at the top of the keyboard when it %s', async (_, height) => {
+  ['fills the window', 0],
+  ['starts below the Offline banner', 90],
+])('ends at the top of the keyboard when it %s', async (_, bannerHeight) => {
   await renderScreen();
-  await reportScreenHeight(height);
+  await reportLayout({ bannerHeight });
 
   await showKeyboard();
 
   expect(getBottomPadding()).toBe(KEYBOARD_HEIGHT);
+});
+
+it('ends at the top of the keyboard between the Offline banner and the tab bar', async () => {
+  const tabBarHeight = 100;
+  await renderScreen({ hasTabBar: true });
+  await reportLayout({ bannerHeight: 90, tabBarHeight });
+
+  await showKeyboard();
+
+  expect(getBottomPadding()).toBe(KEYBOARD_HEIGHT - tabBarHeight);
 });

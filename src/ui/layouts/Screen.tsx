@@ -1,10 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
+
+import { ScreenOffsetContext } from './ScreenOffsetContext';
 
 interface ScreenProps {
   children: ReactNode;
@@ -18,19 +20,13 @@ interface ScreenProps {
 export function Screen({ children, footer, hasTabBar }: ScreenProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const windowHeight = useSafeAreaFrame().height;
-  const [windowOffset, setWindowOffset] = useState(0);
+  // KeyboardAvoidingView measures itself against its parent, so the keyboard would cover the
+  // content by the height of the offline banner.
+  const windowOffset = useContext(ScreenOffsetContext);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
-  // KeyboardAvoidingView measures itself against its parent, so the keyboard would cover the
-  // footer by the height of the offline banner. measureInWindow would include the transform of
-  // the navigator's opening transition.
-  function updateWindowOffset({ nativeEvent }: LayoutChangeEvent) {
-    if (!hasTabBar) setWindowOffset(windowHeight - nativeEvent.layout.height);
-  }
-
   return (
-    <View onLayout={updateWindowOffset} style={styles.fill}>
+    <View style={styles.fill}>
       <LinearGradient
         colors={[colors.gradientStart, colors.gradientEnd]}
         style={StyleSheet.absoluteFill}

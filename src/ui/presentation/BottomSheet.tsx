@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radius, spacing } from '~common/theme/tokens';
 import { useAppTheme } from '~common/theme/useAppTheme';
 import { useAnimatedProgress } from '~ui/hooks/useAnimatedProgress';
+import { useIsScreenFocused } from '~ui/hooks/useIsScreenFocused';
 import { useModalEffects } from '~ui/hooks/useModalEffects';
 
 import { AppText } from './AppText';
@@ -35,18 +36,20 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // The portal is above every screen, including one that a notification opens.
+  const isOpen = useIsScreenFocused() && visible;
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
-  const translateY = useAnimatedProgress(visible, motion.slowMs).interpolate({
+  const translateY = useAnimatedProgress(isOpen, motion.slowMs).interpolate({
     inputRange: [0, 1],
     outputRange: [SLIDE_DISTANCE, 0],
   });
-  useModalEffects(visible, title);
+  useModalEffects(isOpen, title);
 
   return (
     <Portal>
       <Modal
-        visible={visible}
+        visible={isOpen}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.actions.cancel')}
         style={styles.wrapper}

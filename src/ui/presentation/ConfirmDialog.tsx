@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper';
 
 import { radius, spacing } from '~common/theme/tokens';
+import { useIsScreenFocused } from '~ui/hooks/useIsScreenFocused';
 import { useModalEffects } from '~ui/hooks/useModalEffects';
 
 import { AppText } from './AppText';
@@ -33,13 +34,15 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  // The portal is above every screen, including one that a notification opens.
+  const isOpen = useIsScreenFocused() && visible;
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
-  useModalEffects(visible, title);
+  useModalEffects(isOpen, title);
 
   return (
     <Portal>
       <Modal
-        visible={visible}
+        visible={isOpen}
         onDismiss={onCancel}
         overlayAccessibilityLabel={t('common.actions.close')}
         contentContainerStyle={styles.container}

@@ -16,9 +16,19 @@ export function LogoMark({ size = 88 }: { size?: number }) {
           <Stop offset={0.95} stopColor={colors.heat} />
         </LinearGradient>
       </Defs>
-      <Path d="M20.3 84.7a42 42 0 1 1 59.4 0" stroke={`url(#${gradientId})`} strokeWidth={12} strokeLinecap="round" />
+      <Path
+        d="M20.3 84.7a42 42 0 1 1 59.4 0"
+        stroke={`url(#${gradientId})`}
+        strokeWidth={12}
+        strokeLinecap="round"
+      />
       <Circle cx={50} cy={13} r={3.6} fill={colors.gradientStart} />
-      <Path d="M30 49c13-13 27 11 40-2M30 66c13-13 27 11 40-2" stroke={colors.text} strokeWidth={7} strokeLinecap="round" />
+      <Path
+        d="M30 49c13-13 27 11 40-2M30 66c13-13 27 11 40-2"
+        stroke={colors.text}
+        strokeWidth={7}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -61,7 +61,7 @@ export function BulkPowerActions({ selectedUnitIds, onSend }: BulkPowerActionsPr
       <ConfirmDialog
         visible={isOpen}
         title={t(`control.bulk.${action}.title`, { count: units.length })}
-        message={sentences.join(' ')}
+        message={sentences.join('\n\n')}
         confirmLabel={t(`control.bulk.${action}.confirm`)}
         onConfirm={confirmPower}
         onCancel={closeDialog}

@@ -26,6 +26,6 @@ export const translatePresets = createTranslator({
     mode: '운전 모드',
     setpoint: '설정 온도(°C)',
     setpointHint: '{{minC}}~{{maxC}}, 0.5 단위',
-    fan: '풍량',
+    fan: '바람 세기',
   },
 });

@@ -5,6 +5,7 @@ import type { Session, SessionService } from '../modules/auth/sessionService.js'
 import { ProblemError } from '../problem.js';
 import { parseInput } from '../validation.js';
 import type { Operation } from './operation.js';
+import { SharedJson } from './sharedJson.js';
 
 const parseJsonBody = express.json({ limit: '32kb' });
 
@@ -20,7 +21,7 @@ type RouteInput<Op extends Operation> = {
 } & (Op['access'] extends 'public' ? unknown : Session);
 
 type RouteOutput<Op extends Operation> = Op['response'] extends z.ZodType
-  ? z.output<Op['response']>
+  ? z.output<Op['response']> | SharedJson<z.output<Op['response']>>
   : unknown;
 
 export interface Route {
@@ -51,7 +52,8 @@ export function createRoute<Op extends Operation>(
 
       if (operation.isDownload) return;
       response.status(operation.status ?? 200);
-      if (operation.response) response.json(output);
+      if (output instanceof SharedJson) await output.sendTo(response);
+      else if (operation.response) response.json(output);
       else response.end();
     },
   };

@@ -1,4 +1,5 @@
 import { createRoute, type Route } from '../../http/route.js';
+import { createSharedLoader } from '../../http/sharedJson.js';
 import type { DeviceService } from '../devices/deviceService.js';
 import type { HistoryService } from '../readings/historyService.js';
 import { siteOperations } from './operations.js';
@@ -13,8 +14,11 @@ interface Dependencies {
 }
 
 export function createSiteRoutes({ sites, spaces, devices, history }: Dependencies): Route[] {
+  const loadSpaces = createSharedLoader(siteId => spaces.listSpaces(siteId));
+  const loadDevices = createSharedLoader(siteId => devices.listDevices(siteId));
+
   return [
-    createRoute(siteOperations.listSpaces, ({ user }) => spaces.listSpaces(user.siteId)),
+    createRoute(siteOperations.listSpaces, ({ user }) => loadSpaces(user.siteId)),
     createRoute(siteOperations.getSpace, ({ user, params }) => ({
       ...spaces.getSpace(user.siteId, params.id),
       outdoorWeather: sites.getOutdoorWeather(user.siteId),
@@ -23,7 +27,7 @@ export function createSiteRoutes({ sites, spaces, devices, history }: Dependenci
       const { sensor } = spaces.getSpaceWithSensor(user.siteId, params.id);
       return sensor ? history.listHistory(sensor.id, query.hours) : [];
     }),
-    createRoute(siteOperations.listDevices, ({ user }) => devices.listDevices(user.siteId)),
+    createRoute(siteOperations.listDevices, ({ user }) => loadDevices(user.siteId)),
     createRoute(siteOperations.listPresets, ({ user }) => sites.listPresets(user.siteId)),
   ];
 }

@@ -35,7 +35,7 @@ export function createCoreServices(context: Context) {
     signInCodes: createSignInCodeService(context),
     spaces: createSpaceService(context, units, history),
     hubDiagnostics: createHubDiagnostics(context),
-    ingestion: createIngestionService(context, devices),
+    ingestion: createIngestionService(context, devices, history),
     retention: createRetentionService(context),
     commands: createCommandService(context, { sites, units, commandWriter }),
     commandLog: createCommandLogService(context, units),

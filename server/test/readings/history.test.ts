@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { devices } from '../../src/db/schema/devices.js';
 import { hourlyReadings, readings } from '../../src/db/schema/readings.js';
-import { DAY_MS, MINUTE_MS } from '../../src/durations.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/durations.js';
 import { formatTimestamp } from '../../src/validation.js';
 import { createOffice } from '../support/factories.js';
 import { START_TIME } from '../support/fakeClock.js';
@@ -77,6 +77,21 @@ describe('reading history', () => {
   it('gives each space 24 hourly means, with null for a silent hour', async () => {
     const { fetchTrend } = await startWithHistory([0, 120], minutes => 24 - minutes / 60);
     expect(await fetchTrend()).toEqual([...new Array(21).fill(null), 22, null, 24]);
+  });
+
+  it('includes a backfilled hour in a trend that was read before', async () => {
+    const { server, sensor, fetchTrend } = await startWithHistory([0]);
+    await fetchTrend();
+    const at = formatTimestamp(START_TIME - HOUR_MS);
+    server.services.ingestion.ingestReadings(sensor, [{ at, tempC: 21 }]);
+    expect((await fetchTrend()).slice(-2)).toEqual([21, 24]);
+  });
+
+  it("shifts a silent sensor's trend with each hour", async () => {
+    const { server, fetchTrend } = await startWithHistory([0]);
+    await fetchTrend();
+    server.clock.jumpBy(HOUR_MS);
+    expect((await fetchTrend()).slice(-2)).toEqual([24, null]);
   });
 });
 

@@ -36,6 +36,7 @@ interface BucketQuery {
   bucketMs: number;
 }
 
+type Trend = (number | null)[];
 type Bucket = MetricValues & { firstAt: number; lastAt: number };
 
 function toHistory(sensorId: string, buckets: Bucket[], maxIntervalMs: number): HistoryReading[] {
@@ -53,6 +54,16 @@ export function createHistoryService({ db, clock }: Context) {
   const selectTrend = db.$client
     .prepare<{ sensorId: string | null; firstHourAt: number }, string>(SELECT_TREND)
     .pluck();
+  const trendBySensorId = new Map<string | null, { firstHourAt: number; trend: Trend }>();
+
+  function queryTrend(sensorId: string | null, firstHourAt: number): Trend {
+    const trendJson = selectTrend.get({ sensorId, firstHourAt }) ?? '{}';
+    const tenthsByHourIndex = JSON.parse(trendJson) as Record<number, number | null>;
+    return TREND_HOUR_INDEXES.map(index => {
+      const tenthsC = tenthsByHourIndex[index] ?? null;
+      return tenthsC === null ? null : tenthsC / 10;
+    });
+  }
 
   return {
     /** Returns at most 300 bucket means, oldest first. Long ranges read the hourly rollup. */
@@ -69,14 +80,19 @@ export function createHistoryService({ db, clock }: Context) {
     },
 
     /** Returns 24 hourly mean temperatures that end with the current hour. */
-    getTempTrend(sensorId: string | null): (number | null)[] {
+    getTempTrend(sensorId: string | null): Trend {
       const firstHourAt = floorToHour(clock.now()) - (TREND_HOUR_COUNT - 1) * HOUR_MS;
-      const trendJson = selectTrend.get({ sensorId, firstHourAt }) ?? '{}';
-      const tenthsByHourIndex = JSON.parse(trendJson) as Record<number, number | null>;
-      return TREND_HOUR_INDEXES.map(index => {
-        const tenthsC = tenthsByHourIndex[index] ?? null;
-        return tenthsC === null ? null : tenthsC / 10;
-      });
+      const cached = trendBySensorId.get(sensorId);
+      if (cached?.firstHourAt === firstHourAt) return cached.trend;
+
+      const trend = queryTrend(sensorId, firstHourAt);
+      trendBySensorId.set(sensorId, { firstHourAt, trend });
+      return trend;
+    },
+
+    /** Must follow every write of the sensor's readings. */
+    invalidateTrend(sensorId: string): void {
+      trendBySensorId.delete(sensorId);
     },
   };
 }

@@ -3,11 +3,16 @@ import type { DeviceRow } from '../../db/schema/devices.js';
 import { formatTimestamp } from '../../validation.js';
 import type { DeviceService } from '../devices/deviceService.js';
 import { assessAir } from './bands.js';
+import type { HistoryService } from './historyService.js';
 import { normalizeReadings, type RawReading, type TimedValues } from './normalizeReadings.js';
 import { createReadingWriter } from './readingWriter.js';
 import { getRetentionStart } from './retention.js';
 
-export function createIngestionService(context: Context, devices: DeviceService) {
+export function createIngestionService(
+  context: Context,
+  devices: DeviceService,
+  history: HistoryService
+) {
   const { db, clock, events, runTransaction } = context;
   const writeReadings = createReadingWriter(db);
 
@@ -35,6 +40,7 @@ export function createIngestionService(context: Context, devices: DeviceService)
       if (readings.length > 0) {
         runTransaction(() => {
           writeReadings(sensor.id, readings);
+          history.invalidateTrend(sensor.id);
           updateLatestReading(sensor, readings);
         });
       }

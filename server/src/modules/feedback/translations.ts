@@ -107,7 +107,8 @@ export const translateFeedback = createTranslator({
       '에어컨이 이미 최고 온도인 30\u00a0°C로 설정되어 있어요. 관리자가 살펴볼 수 있도록 열어 두었어요.',
     'withheld.hot_outdoors':
       '에어컨은 이미 꺼져 있고, 바깥이 더워 난방은 권하지 않아요. 관리자가 살펴볼 수 있도록 열어 두었어요.',
-    'withheld.fan_already_high': '바람 세기가 이미 강풍이에요. 관리자가 살펴볼 수 있도록 열어 두었어요.',
+    'withheld.fan_already_high':
+      '바람 세기가 이미 강풍이에요. 관리자가 살펴볼 수 있도록 열어 두었어요.',
     apply_failed: '{{unitName}}에서 변경을 확인하지 못해 피드백을 열어 두었어요.',
     resolved: '관리자가 해결됨으로 표시했어요.',
     dismissed: '관리자가 확인한 뒤 지금 설정을 유지하기로 했어요.',

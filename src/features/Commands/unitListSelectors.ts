@@ -1,5 +1,4 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import type { AcUnit } from '~common/api/types';
 import { compareNames } from '~common/format/compareNames';
@@ -7,6 +6,7 @@ import { filterBySearch } from '~common/format/search';
 import { isUnitRunning } from '~features/Monitoring/equipmentSelectors';
 import { selectFloorGroups, type SpaceLabel } from '~features/Monitoring/spaceSelectors';
 import { selectUnitById, selectUnits, type StateWithSite } from '~features/Site/siteSelectors';
+import { STABLE_LIST_OPTIONS } from '~features/Site/stableListOptions';
 
 type UnitLabel = Pick<AcUnit, 'id' | 'name' | 'spaceId'>;
 
@@ -23,14 +23,10 @@ export interface UnitFilter {
   isRunningOnly: boolean;
 }
 
-const areLabelsEqual = (first: UnitLabel[], second: UnitLabel[]) =>
-  first.length === second.length &&
-  first.every((label, index) => shallowEqual(label, second[index]));
-
 const selectUnitLabels = createSelector(
   [selectUnits],
   (units): UnitLabel[] => units.map(({ id, name, spaceId }) => ({ id, name, spaceId })),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areLabelsEqual } }
+  STABLE_LIST_OPTIONS
 );
 
 /** Every unit by floor, space and name. A `unit` event leaves the result identical. */

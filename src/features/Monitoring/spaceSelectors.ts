@@ -12,6 +12,7 @@ import {
   selectSpaces,
   type StateWithSite,
 } from '~features/Site/siteSelectors';
+import { STABLE_LIST_OPTIONS } from '~features/Site/stableListOptions';
 
 export type SpaceLabel = Pick<StoredSpace, 'id' | 'name' | 'floor'>;
 
@@ -21,17 +22,10 @@ export interface SpaceFilter {
   needsAttention?: boolean;
 }
 
-const areLabelsEqual = (first: SpaceLabel[], second: SpaceLabel[]) =>
-  first.length === second.length &&
-  first.every(({ id, name, floor }, index) => {
-    const other = second[index];
-    return id === other?.id && name === other.name && floor === other.floor;
-  });
-
 const selectUnsortedLabels = createSelector(
   [selectSpaces],
   (spaces): SpaceLabel[] => spaces.map(({ id, name, floor }) => ({ id, name, floor })),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areLabelsEqual } }
+  STABLE_LIST_OPTIONS
 );
 
 /** The spaces by name. A reading leaves the result identical, so lists do not render again. */

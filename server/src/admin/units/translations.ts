@@ -1,4 +1,5 @@
 import { createTranslator } from '../../translations/createTranslator.js';
+import { MODE_NAMES } from '../../translations/modeNames.js';
 
 export const translateUnits = createTranslator({
   en: {
@@ -13,11 +14,7 @@ export const translateUnits = createTranslator({
     stepHint: 'The smallest change that the unit’s own remote can make.',
     settings: 'Settings',
     off: 'Off',
-    'mode.cool': 'Cool',
-    'mode.heat': 'Heat',
-    'mode.dry': 'Dry',
-    'mode.fan': 'Fan',
-    'mode.auto': 'Auto',
+    ...MODE_NAMES.en,
     'fan.low': 'Low fan',
     'fan.mid': 'Mid fan',
     'fan.high': 'High fan',
@@ -35,11 +32,7 @@ export const translateUnits = createTranslator({
     stepHint: '에어컨 리모컨으로 조절할 수 있는 최소 단위입니다.',
     settings: '설정',
     off: '꺼짐',
-    'mode.cool': '냉방',
-    'mode.heat': '난방',
-    'mode.dry': '제습',
-    'mode.fan': '송풍',
-    'mode.auto': '자동',
+    ...MODE_NAMES.ko,
     'fan.low': '약풍',
     'fan.mid': '중풍',
     'fan.high': '강풍',

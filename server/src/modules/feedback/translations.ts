@@ -1,15 +1,12 @@
 import { createTranslator } from '../../translations/createTranslator.js';
+import { MODE_NAMES } from '../../translations/modeNames.js';
 
 export const translateFeedback = createTranslator({
   en: {
     'kind.hot': 'Too hot',
     'kind.cold': 'Too cold',
     'kind.stuffy': 'Stuffy',
-    'mode.cool': 'Cool',
-    'mode.heat': 'Heat',
-    'mode.dry': 'Dry',
-    'mode.fan': 'Fan',
-    'mode.auto': 'Auto',
+    ...MODE_NAMES.en,
     'fan.low': 'low',
     'fan.mid': 'mid',
     'fan.high': 'high',
@@ -66,11 +63,7 @@ export const translateFeedback = createTranslator({
     'kind.hot': '더워요',
     'kind.cold': '추워요',
     'kind.stuffy': '답답해요',
-    'mode.cool': '냉방',
-    'mode.heat': '난방',
-    'mode.dry': '제습',
-    'mode.fan': '송풍',
-    'mode.auto': '자동',
+    ...MODE_NAMES.ko,
     'fan.low': '약풍',
     'fan.mid': '중풍',
     'fan.high': '강풍',

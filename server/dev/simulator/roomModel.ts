@@ -1,3 +1,4 @@
+import { clamp } from '../../src/clamp.js';
 import type { UnitSettings } from '../../src/modules/commands/unitSettings.js';
 
 export const ROOM_STEP_SECONDS = 60;
@@ -43,7 +44,7 @@ function getUnitOutputWPerM2(room: RoomParameters, airC: number, unit: RoomInput
   if (!unit.power) return 0;
   const [minShare, maxShare] = OUTPUT_RANGE_BY_MODE[unit.mode];
   const demand = (unit.setpointC - (airC - room.thermostatBiasK)) / PROPORTIONAL_BAND_K;
-  return room.unitCapacityWPerM2 * Math.min(Math.max(demand, minShare), maxShare);
+  return room.unitCapacityWPerM2 * clamp(demand, minShare, maxShare);
 }
 
 /** Advances the room by ROOM_STEP_SECONDS. */

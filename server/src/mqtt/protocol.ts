@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { clamp } from '../clamp.js';
 import {
   fanSpeedSchema,
   MAX_SETPOINT_C,
@@ -45,7 +46,7 @@ function allowAbsent<Schema extends z.ZodType>(schema: Schema) {
 /** A wall remote may go a little past Mildair's range; values such as 0 mean "no setpoint". */
 function normalizeReportedSetpoint(setpointC: number): number | undefined {
   if (setpointC < 10 || setpointC > 40) return undefined;
-  return roundSetpoint(Math.min(Math.max(setpointC, MIN_SETPOINT_C), MAX_SETPOINT_C));
+  return roundSetpoint(clamp(setpointC, MIN_SETPOINT_C, MAX_SETPOINT_C));
 }
 
 const codeSchema = z.union([z.string().max(64), z.int().transform(String)]);

@@ -1,6 +1,6 @@
+import { clamp, clampMagnitude } from '../../../clamp.js';
 import { MAX_SETPOINT_C, MIN_SETPOINT_C } from '../../commands/unitSettings.js';
 import type { AutoModeReason, ControlledMode } from '../schemas.js';
-import { clamp, clampMagnitude } from './clamp.js';
 import type { Preference } from './preference.js';
 import { MAX_PRESET_OFFSET_C } from './setpointLimits.js';
 

@@ -1,6 +1,6 @@
+import { clampMagnitude } from '../../../clamp.js';
 import { HOUR_MS, MINUTE_MS } from '../../../durations.js';
 import { MAX_SETPOINT_C, MIN_SETPOINT_C } from '../../commands/unitSettings.js';
-import { clampMagnitude } from './clamp.js';
 import { getTargetC, type SpaceConditions } from './comfortTarget.js';
 import { getSetpointLimits, selectSetpoint, type UnitSetpoint } from './setpointLimits.js';
 

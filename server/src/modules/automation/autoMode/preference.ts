@@ -1,5 +1,5 @@
+import { clampMagnitude } from '../../../clamp.js';
 import { DAY_MS, HOUR_MS } from '../../../durations.js';
-import { clampMagnitude } from './clamp.js';
 
 const VOTE_HALF_LIFE_MS = 30 * DAY_MS;
 /** Older votes weigh under a sixteenth and are not loaded. */

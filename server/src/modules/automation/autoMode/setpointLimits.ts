@@ -1,5 +1,5 @@
+import { clamp } from '../../../clamp.js';
 import { MAX_SETPOINT_C, MIN_SETPOINT_C, roundSetpoint } from '../../commands/unitSettings.js';
-import { clamp } from './clamp.js';
 
 export const MAX_PRESET_OFFSET_C = 2;
 /** Above one half, so that a value between two steps does not alternate between them. */
